@@ -1,0 +1,5 @@
+import * as fc from "fast-check";
+import { setUpTests } from "react-native-reanimated";
+
+setUpTests();
+fc.configureGlobal({ seed: 20_110, numRuns: 300 });
