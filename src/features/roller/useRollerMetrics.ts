@@ -1,0 +1,67 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useLayout } from "../../theme/useLayout";
+
+/** Fixed heights, which keep the roll button in one position across modes and results. */
+export interface RollerMetrics {
+  gap: number;
+  cardHeight: number;
+  cardPadding: number;
+  digitSize: number;
+  stepperHeight: number;
+  fieldHeight: number;
+  keyHeight: number;
+  keyGap: number;
+  rollButtonHeight: number;
+  dieSize: number;
+}
+
+const TALL_SAFE_HEIGHT = 750;
+
+const TALL_METRICS: RollerMetrics = {
+  gap: 12,
+  cardHeight: 308,
+  cardPadding: 14,
+  digitSize: 48,
+  stepperHeight: 52,
+  fieldHeight: 54,
+  keyHeight: 40,
+  keyGap: 6,
+  rollButtonHeight: 96,
+  dieSize: 52,
+};
+
+const MEDIUM_METRICS: RollerMetrics = {
+  gap: 8,
+  cardHeight: 278,
+  cardPadding: 10,
+  digitSize: 36,
+  stepperHeight: 46,
+  fieldHeight: 46,
+  keyHeight: 39,
+  keyGap: 5,
+  rollButtonHeight: 76,
+  dieSize: 42,
+};
+
+const SHORT_METRICS: RollerMetrics = {
+  ...MEDIUM_METRICS,
+  gap: 6,
+  cardHeight: 232,
+  cardPadding: 8,
+  stepperHeight: 48,
+  fieldHeight: 44,
+  keyHeight: 40,
+  keyGap: 4,
+  rollButtonHeight: 68,
+  dieSize: 40,
+};
+
+export function useRollerMetrics(): RollerMetrics {
+  const { isShort } = useLayout();
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  if (isShort) return SHORT_METRICS;
+  return height - top - bottom < TALL_SAFE_HEIGHT ? MEDIUM_METRICS : TALL_METRICS;
+}
