@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+
+import { Screen, scrollStyles } from "../components/Screen";
+import { ScreenHeader } from "../components/ScreenHeader";
+import { BackupSection } from "../features/backup/BackupSection";
+import { AboutSection } from "../features/settings/AboutSection";
+import {
+  AppearanceSection,
+  RollingSection,
+  TableSection,
+} from "../features/settings/SettingsSections";
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" subtitle="No account, no ads, no tracking" />
+      <ScrollView contentContainerStyle={scrollStyles.content}>
+        <RollingSection />
+        <AppearanceSection />
+        <TableSection />
+        <BackupSection />
+        <AboutSection />
+      </ScrollView>
+    </Screen>
+  );
+}
