@@ -1,0 +1,17 @@
+import { existsSync } from "node:fs";
+import path from "node:path";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+export function findChromium(): string {
+  const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
+  const candidates = directories.flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath =
+    process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+  if (!executablePath)
+    throw new Error(`none of ${EXECUTABLE_NAMES.join(", ")} is on PATH; set CHROMIUM_PATH`);
+  return executablePath;
+}
