@@ -1,6 +1,7 @@
 const expoPreset = require("jest-expo/jest-preset");
 
-const ES_MODULE_PACKAGES = "immer|react-redux|@reduxjs";
+// These ship ES modules or worklets.
+const TRANSFORMED_PACKAGES = "immer|react-redux|@reduxjs|@gorhom";
 
 module.exports = {
   preset: "jest-expo",
@@ -9,7 +10,7 @@ module.exports = {
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace("(?!(", `(?!(${ES_MODULE_PACKAGES}|`),
+    pattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES}|`),
   ),
   testTimeout: 60_000,
 };

@@ -2,17 +2,33 @@ import { Keyboard, TextInput } from "react-native";
 
 const MAX_CLICK_DISTANCE = 16;
 
-/** On a phone, a swipe cancels the press that it started on. A mouse drag still ends in a click. */
-function suppressClicksAfterDrags(): void {
-  let start = { x: 0, y: 0 };
-  document.addEventListener("pointerdown", ({ x, y }) => (start = { x, y }), { capture: true });
+/**
+ * On a phone, a swipe cancels the press that it started on, and lifting a finger never presses a
+ * view that appeared under it during a hold. A browser sends a click in both cases.
+ */
+function suppressStrayClicks(): void {
+  let press: PointerEvent | undefined;
+  document.addEventListener("pointerdown", (event) => (press = event), { capture: true });
   document.addEventListener(
     "click",
-    (event) => {
-      const isPointerClick = event.detail > 0;
-      if (isPointerClick && Math.hypot(event.x - start.x, event.y - start.y) > MAX_CLICK_DISTANCE) {
-        event.stopPropagation();
-      }
+    (click) => {
+      const isKeyboardClick = click.detail === 0;
+      if (isKeyboardClick || !press) return;
+      const hasMoved = Math.hypot(click.x - press.x, click.y - press.y) > MAX_CLICK_DISTANCE;
+      const isCovered = (press.target as Element).closest("[inert]") !== null;
+      if (hasMoved || isCovered) click.stopPropagation();
+    },
+    { capture: true },
+  );
+}
+
+/** On a phone, only a scroll view scrolls. A browser also scrolls a clipped view to show its content. */
+function keepClippedViewsStill(): void {
+  document.addEventListener(
+    "scroll",
+    ({ target }) => {
+      if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === "hidden")
+        target.scrollTo(0, 0);
     },
     { capture: true },
   );
@@ -41,7 +57,8 @@ function addPhoneStyles(): void {
 }
 
 export function emulatePhoneBehavior(): void {
-  suppressClicksAfterDrags();
+  suppressStrayClicks();
+  keepClippedViewsStill();
   makeHiddenViewsInert();
   addMissingFunctions();
   addPhoneStyles();

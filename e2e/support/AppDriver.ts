@@ -1,4 +1,10 @@
-import { expect, type CDPSession, type Locator, type Page } from "@playwright/test";
+import {
+  expect,
+  type CDPSession,
+  type FileChooser,
+  type Locator,
+  type Page,
+} from "@playwright/test";
 
 import type { Settings, Setup, StoredData } from "../../src/data/schemas";
 import { DEFAULT_SETTINGS } from "../../src/data/settingsSlice";
@@ -99,6 +105,12 @@ export class AppDriver {
   async openTab(name: TabName): Promise<void> {
     if (this.page.viewportSize()!.width >= 260) return this.getById(`tab-${name}`).tap();
     await this.tapButtons("Menu", name[0]!.toUpperCase() + name.slice(1));
+  }
+
+  async importBackup(file: Parameters<FileChooser["setFiles"]>[0]): Promise<void> {
+    const fileChooser = this.page.waitForEvent("filechooser");
+    await this.tapButtons(/^Import a backup/);
+    await (await fileChooser).setFiles(file);
   }
 
   async waitUntilSheetCloses(): Promise<void> {

@@ -201,7 +201,21 @@ export const PHONE_SCENES: Record<string, Scene> = {
     setup: { mode: "text", textExpr: "4d6kh3" },
     prepareScene: (app) => app.tapButtons("More options"),
   },
-  "roller-quick-roll": createTabScene("roll", SAMPLE, "Roll Fireball"),
+  "roller-labelled-parts": {
+    ...SAMPLE,
+    async prepareScene(app) {
+      await app.openTab("favorites");
+      await app.tapButtons("Roll Longsword");
+      await app.openTab("roll");
+    },
+  },
+  "backup-import": {
+    ...SAMPLE,
+    async prepareScene(app) {
+      await app.openTab("settings");
+      await app.importBackup("test/fixtures/backup-v1.json");
+    },
+  },
   "favorites-reorder": createTabScene("favorites", SAMPLE, "Reorder"),
   "initiative-parties": createTabScene("initiative", SAMPLE, "Parties"),
 };

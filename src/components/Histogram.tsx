@@ -4,7 +4,7 @@ import Svg, { Line, Path } from "react-native-svg";
 import type { Bin } from "../core/odds/presentOdds";
 import { useTheme } from "../theme/ThemeProvider";
 
-const MAX_BAR_PITCH = 48;
+const MIN_BAR_SLOT_COUNT = 2;
 const MAX_CORNER_RADIUS = 3;
 const MIN_BAR_HEIGHT = 1;
 
@@ -27,7 +27,7 @@ export function Histogram({
   referenceHeight,
 }: HistogramProps): ReactElement {
   const { colors, gradients, isDark } = useTheme();
-  const pitch = Math.min(MAX_BAR_PITCH, width / bins.length);
+  const pitch = width / Math.max(MIN_BAR_SLOT_COUNT, bins.length);
   const barWidth = pitch - Math.min(4, pitch / 4);
   const firstBarX = (width - pitch * bins.length + pitch - barWidth) / 2;
   const scale = (height - 1) / Math.max(referenceHeight ?? 0, ...bins.map((bin) => bin.height));

@@ -27,7 +27,7 @@ import {
 import { COUNT_RANGE, MODIFIER_RANGE, SIDES_RANGE } from "../core/notation/limits";
 import { parseExpression } from "../core/notation/parseExpression";
 import { SHAKE_SENSITIVITY_RANGE } from "../core/shakeDetector";
-import { THEME_MODES } from "../theme/ThemeProvider";
+import { THEME_MODES } from "../theme/themes";
 
 /** The version of the stored slices and of the backup file; see docs/data-formats.md. */
 export const FORMAT_VERSION = 1;

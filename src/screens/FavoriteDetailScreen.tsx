@@ -22,7 +22,7 @@ export function FavoriteDetailScreen({
   navigation,
 }: FavoriteDetailScreenProps): ReactElement | null {
   const { favoriteId } = route.params;
-  const { isWrist } = useLayout();
+  const { isShort } = useLayout();
   const isFocused = useIsFocused();
   const favorite = useAppSelector((state) => selectFavoritesById(state).get(favoriteId));
 
@@ -34,7 +34,7 @@ export function FavoriteDetailScreen({
   if (!favorite) return null;
   return (
     <Screen>
-      <ScreenHeader title={isWrist ? favorite.name : undefined} hasBackButton>
+      <ScreenHeader title={isShort ? favorite.name : undefined} hasBackButton>
         <IconButton
           icon="create-outline"
           label="Edit"

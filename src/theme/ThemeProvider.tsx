@@ -1,10 +1,7 @@
 import { createContext, use, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useColorScheme } from "react-native";
 
-import { DARK_THEME, LIGHT_THEME, type Theme } from "./themes";
-
-export const THEME_MODES = ["dark", "light", "system"] as const;
-export type ThemeMode = (typeof THEME_MODES)[number];
+import { DARK_THEME, LIGHT_THEME, type Theme, type ThemeMode } from "./themes";
 
 const ThemeContext = createContext(DARK_THEME);
 

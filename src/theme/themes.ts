@@ -1,3 +1,6 @@
+export const THEME_MODES = ["dark", "light", "system"] as const;
+export type ThemeMode = (typeof THEME_MODES)[number];
+
 type Gradient = readonly [string, string];
 
 /** The colors of a flat die. */

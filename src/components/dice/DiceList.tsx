@@ -10,7 +10,9 @@ import { AppText } from "../AppText";
 import { DieView, getDieAppearance } from "./DieView";
 
 const DISCARDED_DIE_SCALE = 0.68;
-const MIN_DIE_SIZE = 30;
+export const MIN_DIE_SIZE = 30;
+/** Keeps a value of three digits legible. */
+const MIN_LARGE_VALUE_DIE_SIZE = 34;
 
 interface DiceListProps {
   result: DiceResult;
@@ -46,7 +48,7 @@ export function DiceList({
       <DieView
         key={index}
         {...getDieAppearance(die, result, glowSettings)}
-        size={size}
+        size={die.sides < 100 ? size : Math.max(size, MIN_LARGE_VALUE_DIE_SIZE)}
         hasCaption={hasCaption}
       />
     ));

@@ -40,8 +40,9 @@ function createRefusal(error: string): BackupReadResult {
 }
 
 function describeInvalidData(issue: v.BaseIssue<unknown>): string {
-  const sliceName = SLICE_NAMES[issue.path?.[0]?.key as SliceKey];
-  return `The ${sliceName} section of this backup is damaged, at ${v.getDotPath(issue)}.`;
+  const [sliceKey, ...fieldKeys] = issue.path?.map(({ key }) => key) ?? [];
+  const location = fieldKeys.length > 0 ? `, at ${fieldKeys.join(".")}` : "";
+  return `The ${SLICE_NAMES[sliceKey as SliceKey]} section of this backup is damaged${location}.`;
 }
 
 /** Validates all of `text` before returning any of it. */

@@ -69,7 +69,7 @@ export function BigRollView({
       />
       <View style={[layoutStyles.fill, styles.passThrough, padding]}>
         <View style={[layoutStyles.row, styles.passThrough]}>
-          <View style={[layoutStyles.row, layoutStyles.fill, styles.inert]}>
+          <View style={[layoutStyles.wrappingRow, layoutStyles.fill, styles.title]}>
             <AppText
               variant="notation"
               size={isWrist ? FONT_SIZES.small : FONT_SIZES.large}
@@ -78,19 +78,14 @@ export function BigRollView({
             >
               {formatRollRequest(result.request)}
             </AppText>
-            <AppText
-              variant="caption"
-              color="secondaryText"
-              numberOfLines={1}
-              style={isWrist && layoutStyles.shrink}
-            >
+            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
               {ADVANTAGE_LABELS[roll.advantage]}
             </AppText>
           </View>
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         <View
-          style={[layoutStyles.fill, styles.inert]}
+          style={[layoutStyles.fill, styles.inert, !isWrist && styles.stage]}
           onLayout={({ nativeEvent: { layout } }) => setStageArea(layout)}
         />
         <View style={styles.inert}>
@@ -121,4 +116,6 @@ export function BigRollView({
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: "box-none" },
   inert: { pointerEvents: "none" },
+  title: { rowGap: 0, pointerEvents: "none" },
+  stage: { marginTop: SPACING.md },
 });

@@ -89,7 +89,7 @@ export function BigTotal({ result, glow, animation, isSettled }: BigTotalProps):
           )}
           maxFontSizeMultiplier={1.2}
         >
-          {breakdown}
+          {breakdown === totalText ? "" : breakdown}
         </AppText>
       </View>
     </View>

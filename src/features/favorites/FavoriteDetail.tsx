@@ -45,7 +45,7 @@ function getRolledPart(shownRoll: ShownRoll | null, index: number): RolledPart |
 
 /** Rolls a favorite part by part or all at once. Mount it anew when the favorite's dice change. */
 export function FavoriteDetail({ favorite, renderOddsSummary }: FavoriteDetailProps): ReactElement {
-  const { isWrist } = useLayout();
+  const { isWrist, isShort } = useLayout();
   const dispatch = useAppDispatch();
   const rollDice = useRollDice();
   const settings = useAppSelector((state) => state.settings);
@@ -80,7 +80,7 @@ export function FavoriteDetail({ favorite, renderOddsSummary }: FavoriteDetailPr
   return (
     <>
       <ScrollView contentContainerStyle={layoutStyles.stack}>
-        {!isWrist && (
+        {!isShort && (
           <View>
             <AppText role="heading" variant="title">
               {favorite.name}

@@ -60,12 +60,16 @@ export const HistoryRow = memo(function HistoryRow({
     .join(" · ");
 
   return (
-    <CardRow testID="history-row" style={[styles.row, isWrist && styles.wristRow]} {...position}>
+    <CardRow
+      testID="history-row"
+      style={[styles.row, isExpanded && styles.expanded, isWrist && styles.wristRow]}
+      {...position}
+    >
       <Touchable
         aria-label={[roll.name, notation, time, describeRoll(result)].filter(Boolean).join(", ")}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={[layoutStyles.row, styles.summary]}
+        style={[layoutStyles.row, styles.summary, isExpanded && styles.expanded]}
       >
         <AppText
           variant="numeral"
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.xs,
   },
   wristRow: { flexDirection: "column", alignItems: "stretch", paddingLeft: 0, paddingBottom: 0 },
+  expanded: { alignItems: "flex-start" },
   summary: { flexGrow: 1, flexShrink: 1 },
   total: { width: TOTAL_WIDTH },
   details: { flex: 1, gap: 6 },

@@ -32,7 +32,7 @@ export function TurnControls(): ReactElement {
       </ScreenFooter>
     );
   }
-  const rollMissingLabel = `Roll ${unrolledCount} missing`;
+  const rollMissingLabel = `Roll ${unrolledCount} more`;
   return (
     <ScreenFooter>
       <IconButton
@@ -46,12 +46,7 @@ export function TurnControls(): ReactElement {
         (isWrist ? (
           <IconButton icon="dice" tone="roll" label={rollMissingLabel} onPress={rollMissing} />
         ) : (
-          <Button
-            label={`Roll ${unrolledCount}`}
-            aria-label={rollMissingLabel}
-            tone="roll"
-            onPress={rollMissing}
-          />
+          <Button label={rollMissingLabel} tone="roll" onPress={rollMissing} />
         ))}
       <Button
         label="Next turn"

@@ -67,5 +67,12 @@ export function ManualIllustration({
 
 const useStyles = createStylesHook(({ colors }) => ({
   frame: { paddingVertical: SPACING.lg },
-  bit: { width: 46, height: 66, borderRadius: RADII.sm, backgroundColor: colors.control },
+  bit: {
+    width: "14%",
+    minWidth: 32,
+    maxWidth: 52,
+    height: 66,
+    borderRadius: RADII.sm,
+    backgroundColor: colors.control,
+  },
 }));

@@ -7,6 +7,7 @@ import { Icon } from "../../components/Icon";
 import { layoutStyles } from "../../components/layoutStyles";
 import { Touchable } from "../../components/Touchable";
 import type { RollRequest } from "../../core/dice/rollRequest";
+import { hasOptions } from "../../core/notation/expression";
 import { computeDistribution, INLINE_ODDS_LIMITS } from "../../core/odds/computeDistribution";
 import { getMean } from "../../core/odds/distribution";
 import { binDistribution, formatAverage } from "../../core/odds/presentOdds";
@@ -29,6 +30,8 @@ export function OddsSummary({ request }: { request: RollRequest }): ReactElement
       average: formatAverage(getMean(distribution)),
     };
   }, [deferredRequest]);
+  // On a narrow screen, the words that explain the options need the width.
+  const hasRoomForHistogram = !isNarrow || !deferredRequest.expression.some(hasOptions);
 
   return (
     <>
@@ -39,7 +42,9 @@ export function OddsSummary({ request }: { request: RollRequest }): ReactElement
         onPress={() => setIsSheetOpen(true)}
         style={[layoutStyles.row, styles.summary]}
       >
-        {summary && <Histogram bins={summary.bins} width={isNarrow ? 40 : 60} height={20} />}
+        {summary && hasRoomForHistogram && (
+          <Histogram bins={summary.bins} width={isNarrow ? 48 : 60} height={20} />
+        )}
         <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1}>
           {summary ? `avg ${summary.average}` : "Odds"}
         </AppText>

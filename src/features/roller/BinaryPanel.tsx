@@ -34,7 +34,7 @@ export function BinaryPanel({ oddsSummary }: { oddsSummary: ReactNode }): ReactE
           <View style={layoutStyles.shrink}>
             <SetupLabel width={contentWidth / 2 - SPACING.xl} maxSize={26} />
           </View>
-          <Icon name="pencil" size={13} color="inactiveText" />
+          <Icon name="create-outline" size={15} color="inactiveText" />
         </Touchable>
         {oddsSummary}
       </View>

@@ -22,7 +22,7 @@ export function FirstLaunchHint(): ReactElement | null {
         <AppText variant="control" color="accent">
           The digits add up to your die
         </AppText>
-        <AppText variant="caption">Tap 4 and 2 for a d6. All four at 0 is a d20.</AppText>
+        <AppText variant="caption">Tap 4 and 2 for a d6. 0000 is a d20.</AppText>
       </View>
       <PlainIconButton
         icon="close"

@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { layoutStyles } from "../../components/layoutStyles";
@@ -42,6 +42,7 @@ export function NotationHint(): ReactElement {
           size={FONT_SIZES.micro}
           color="secondaryText"
           numberOfLines={2}
+          style={styles.denseLines}
           maxFontSizeMultiplier={1}
         >
           {error}
@@ -57,9 +58,11 @@ export function NotationHint(): ReactElement {
       color="secondaryText"
       numberOfLines={3}
       maxFontSizeMultiplier={1}
-      style={layoutStyles.fill}
+      style={[layoutStyles.fill, styles.denseLines]}
     >
       {hint}
     </AppText>
   );
 }
+
+const styles = StyleSheet.create({ denseLines: { lineHeight: 13 } });

@@ -41,7 +41,7 @@ function selectSetupCaption(state: RootState): string {
 /** Rolls on a tap and opens the manual on a hold. Shows the last total and what produced it. */
 export function RollButton({ height }: { height: number }): ReactElement {
   const styles = useStyles();
-  const { isWrist, contentWidth } = useLayout();
+  const { isWrist, isShort, contentWidth } = useLayout();
   const navigation = useNavigation();
   const { rollSetup } = useRollerActions();
   const canRoll = useAppSelector(selectCanRoll);
@@ -71,7 +71,12 @@ export function RollButton({ height }: { height: number }): ReactElement {
       <View style={[StyleSheet.absoluteFill, styles.highlight, { borderRadius }]} />
       {!isWrist && (
         <View style={layoutStyles.fill}>
-          <AppText variant="numeral" size={FONT_SIZES.heading} color="onRoll" style={styles.title}>
+          <AppText
+            variant="numeral"
+            size={isShort ? FONT_SIZES.large : FONT_SIZES.heading}
+            color="onRoll"
+            style={styles.title}
+          >
             ROLL
           </AppText>
           <AppText

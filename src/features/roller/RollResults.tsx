@@ -2,7 +2,7 @@ import { useDeferredValue, type ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { AppText } from "../../components/AppText";
-import { DiceList } from "../../components/dice/DiceList";
+import { DiceList, MIN_DIE_SIZE } from "../../components/dice/DiceList";
 import { DualityOutcomeLabel } from "../../components/dice/DualityOutcomeLabel";
 import { PartTotals } from "../../components/dice/PartTotals";
 import { layoutStyles } from "../../components/layoutStyles";
@@ -22,27 +22,38 @@ function hasManyDice(result: RollResult): boolean {
   return getAllDice(result).length > MAX_LARGE_DIE_COUNT;
 }
 
+/** Returns the die size at which the dice, their gaps and the added amount fit `width`. */
+function getOneLineDieSize(result: RollResult, width: number): number {
+  const slotCount =
+    result.dice.length + 0.7 * result.discardedDice.length + formatAddedAmount(result).length / 3;
+  return Math.max(MIN_DIE_SIZE, Math.floor(width / (1.2 * slotCount)));
+}
+
 /** The dice of the last roll, scrolling under the roll button. */
 export function RollResults({ dieSize }: { dieSize: number }): ReactElement {
-  const { isWrist, gutter } = useLayout();
+  const { isWrist, gutter, contentWidth } = useLayout();
   const latestRoll = useLastRoll();
   const deferredRoll = useDeferredValue(latestRoll);
   const shownRoll = latestRoll && hasManyDice(latestRoll.result) ? deferredRoll : latestRoll;
 
   const renderRoll = ({ roll, result }: NonNullable<typeof shownRoll>): ReactElement => {
     const hasParts = hasLabelledPart(result.parts);
-    const size = hasParts || hasManyDice(result) ? Math.min(dieSize, SMALL_DIE_SIZE) : dieSize;
+    const isDense = hasParts || hasManyDice(result);
+    const size = Math.min(
+      dieSize,
+      isDense ? SMALL_DIE_SIZE : getOneLineDieSize(result, contentWidth),
+    );
     const addedAmount = hasParts || isWrist ? "" : formatAddedAmount(result);
     return (
       <>
         {hasParts && <PartTotals rollId={roll.id} parts={result.parts} isCentered />}
-        <DiceList result={result} dieSize={size} hasCaptions={!isWrist && !hasParts} isCentered>
+        <DiceList result={result} dieSize={size} hasCaptions={!isWrist && !isDense} isCentered>
           {addedAmount !== "" && (
             <AppText
               variant="numeral"
               size={FONT_SIZES.heading}
               color="secondaryText"
-              style={styles.addedAmount}
+              style={!isDense && styles.addedAmount}
             >
               {addedAmount}
             </AppText>
@@ -57,7 +68,7 @@ export function RollResults({ dieSize }: { dieSize: number }): ReactElement {
     <ScrollView
       testID="roll-results"
       tabIndex={0}
-      style={[layoutStyles.fill, { marginHorizontal: -gutter }]}
+      style={[layoutStyles.fill, { marginHorizontal: -gutter, marginVertical: isWrist ? 0 : 2 }]}
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     >
       {shownRoll ? renderRoll(shownRoll) : !isWrist && !latestRoll && <FirstLaunchHint />}

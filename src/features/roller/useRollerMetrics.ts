@@ -48,14 +48,14 @@ const MEDIUM_METRICS: RollerMetrics = {
 const SHORT_METRICS: RollerMetrics = {
   ...MEDIUM_METRICS,
   gap: 6,
-  cardHeight: 232,
+  cardHeight: 224,
   cardPadding: 8,
   stepperHeight: 48,
-  fieldHeight: 44,
-  keyHeight: 40,
+  fieldHeight: 42,
+  keyHeight: 38,
   keyGap: 4,
-  rollButtonHeight: 68,
-  dieSize: 40,
+  rollButtonHeight: 62,
+  dieSize: 36,
 };
 
 export function useRollerMetrics(): RollerMetrics {

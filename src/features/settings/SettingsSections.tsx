@@ -47,7 +47,7 @@ export function RollingSection(): ReactElement {
         {...bindSetting("advantageScope")}
       />
       <NotationSettingRow title="0000 rolls" {...bindSetting("zeroRoll")} />
-      <NotationSettingRow title="“1 1 1” rolls" {...bindSetting("tripleOneRoll")} />
+      <NotationSettingRow title="“1  1  1” rolls" {...bindSetting("tripleOneRoll")} />
       <SwitchRow
         title="Daggerheart"
         description="0000 rolls Hope and Fear dice"

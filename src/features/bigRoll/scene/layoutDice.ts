@@ -19,6 +19,8 @@ export interface Slot {
 const MAX_RADIUS = 124;
 const CELL_FILL_FRACTION = 0.92;
 const MAX_DROPPED_RADIUS_RATIO = 0.6;
+/** One row reads like the sum under it, so it is preferred even at this fraction of the best size. */
+const SINGLE_ROW_SIZE_RATIO = 0.8;
 
 /** Centers `count` slots in `area`, in the grid that makes them largest. */
 function layoutGrid(count: number, area: Rectangle, maxRadius: number): Slot[] {
@@ -26,7 +28,9 @@ function layoutGrid(count: number, area: Rectangle, maxRadius: number): Slot[] {
   let cellSize = 0;
   for (let columns = 1; columns <= count; columns++) {
     const size = Math.min(area.width / columns, area.height / Math.ceil(count / columns));
-    if (size > cellSize) [columnCount, cellSize] = [columns, size];
+    const isSingleRow = columns === count;
+    if (size > cellSize * (isSingleRow ? SINGLE_ROW_SIZE_RATIO : 1))
+      [columnCount, cellSize] = [columns, size];
   }
   cellSize = Math.min(cellSize, (2 * maxRadius) / CELL_FILL_FRACTION);
 

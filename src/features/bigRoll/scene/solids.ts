@@ -121,11 +121,13 @@ function numberFaces(faces: Face[]): Face[] {
   let lowValue = 0;
   for (const face of faces) {
     if (face.value !== null) continue;
-    face.value = ++lowValue;
+    lowValue += 1;
     const oppositeFace = faces.find(
       ({ normal }) => normal.dot(face.normal) < COPLANAR_TOLERANCE - 1,
     );
-    if (oppositeFace) oppositeFace.value = faces.length + 1 - lowValue;
+    // Alternating low and high values spreads them around the solid.
+    face.value = oppositeFace && lowValue % 2 === 0 ? faces.length + 1 - lowValue : lowValue;
+    if (oppositeFace) oppositeFace.value = faces.length + 1 - face.value;
   }
   return faces;
 }
