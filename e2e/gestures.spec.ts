@@ -1,6 +1,7 @@
 import { expect, test } from "./support/test";
 
-const SLOW_DRAG = { stepCount: 10, stepDelayMs: 30 };
+const SLOW_DRAG = { stepCount: 10, stepDurationMs: 30 };
+const FAST_DRAG = { stepCount: 10, stepDurationMs: 8 };
 
 for (const viewport of [
   { width: 390, height: 844 },
@@ -92,9 +93,9 @@ for (const viewport of [
 test("a fast drag on the wheel takes larger steps", async ({ app }) => {
   await app.launchApp({ settings: { wheelTarget: "modifier" } });
 
-  await app.dragTouch(app.getById("wheel"), { x: 0, y: 540 }, { stepCount: 4 });
+  await app.dragTouch(app.getById("wheel"), { x: 0, y: 160 }, FAST_DRAG);
 
-  const slowStepCount = Math.ceil(540 / 16);
+  const slowStepCount = 160 / 16;
   expect(Number(await app.getById("modifier-value").getAttribute("aria-valuenow"))).toBeLessThan(
     -slowStepCount,
   );

@@ -135,7 +135,7 @@ export class AppDriver {
   async dragTouch(
     target: Locator,
     offset: { x: number; y: number },
-    { stepCount = 8, stepDelayMs = 0, endDelayMs = TOUCH_END_DELAY_MS } = {},
+    { stepCount = 8, stepDurationMs = 30, endDelayMs = TOUCH_END_DELAY_MS } = {},
   ): Promise<void> {
     await target.tap({ trial: true });
     const box = (await target.boundingBox())!;
@@ -146,16 +146,19 @@ export class AppDriver {
         y: box.y + box.height / 2 + offset.y * fraction,
       },
     ];
+    // Explicit timestamps make the drag speed independent of the machine.
+    const startMs = Date.now() - stepCount * stepDurationMs;
     await session.send("Input.dispatchTouchEvent", {
       type: "touchStart",
       touchPoints: getTouchPoints(0),
+      timestamp: startMs / 1000,
     });
     for (let step = 1; step <= stepCount; step++) {
       await session.send("Input.dispatchTouchEvent", {
         type: "touchMove",
         touchPoints: getTouchPoints(step / stepCount),
+        timestamp: (startMs + step * stepDurationMs) / 1000,
       });
-      if (stepDelayMs > 0) await this.page.waitForTimeout(stepDelayMs);
     }
     await this.page.waitForTimeout(endDelayMs);
     await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });

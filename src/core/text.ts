@@ -2,6 +2,7 @@ import type { IntegerRange } from "./numbers";
 
 const MINUS_SIGN = "−";
 const FULL_WIDTH_OFFSET = 0xfee0;
+const ASCII_WITHOUT_SPACES_PATTERN = /^[!-~]*$/;
 
 /** Formats an integer for display, with a typographic minus sign. */
 export function formatInteger(value: number): string {
@@ -43,6 +44,7 @@ export function getNameKey(text: string): string {
  * NFKC is unsuitable: it would turn "1d6²" into the valid but different "1d62".
  */
 export function normalizeMathText(text: string): string {
+  if (ASCII_WITHOUT_SPACES_PATTERN.test(text)) return text.toLowerCase();
   return text
     .replace(/[\uff01-\uff5e]/g, (character) =>
       String.fromCharCode(character.charCodeAt(0) - FULL_WIDTH_OFFSET),

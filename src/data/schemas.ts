@@ -1,7 +1,6 @@
 import * as v from "valibot";
 
-import { resolveRoll } from "../core/dice/resolveRoll";
-import type { RollOutcome } from "../core/dice/rollDice";
+import { isConsistentRoll } from "../core/dice/resolveRoll";
 import { ADVANTAGE_SCOPES, ADVANTAGES, MODIFIER_MODES } from "../core/dice/rollRequest";
 import {
   favoriteSchema,
@@ -58,14 +57,6 @@ function createRecordListSchema<Item extends { id: string }>(
   );
 }
 
-function hasConsistentTotal(outcome: RollOutcome): boolean {
-  try {
-    return resolveRoll(outcome).total === outcome.total;
-  } catch {
-    return false;
-  }
-}
-
 const setupSchema = v.object({
   mode: v.picklist(["binary", "text"]),
   bits: v.pipe(v.string(), v.regex(/^[01]{4}$/)),
@@ -118,10 +109,11 @@ const rollSchema = v.pipe(
         termCount: createIntegerSchema({ minimum: 1, maximum: 100 }),
       }),
     ),
-    values: v.array(v.array(v.array(v.number()))),
+    /** `isConsistentRoll` checks each value against its die. */
+    values: v.array(v.array(v.custom<number[]>(Array.isArray))),
     total: v.number(),
   }),
-  v.check((roll) => hasConsistentTotal(roll), "values must give total under expression"),
+  v.check((roll) => isConsistentRoll(roll), "values must give total under expression"),
 );
 
 const rollableFavoriteSchema = v.pipe(

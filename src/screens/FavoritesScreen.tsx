@@ -10,14 +10,14 @@ import { ScreenHeader } from "../components/ScreenHeader";
 import { TextField } from "../components/TextField";
 import { formatCount } from "../core/text";
 import { selectFavorites } from "../data/selectors";
-import { useAppSelector } from "../data/storeHooks";
 import { FavoriteList } from "../features/favorites/FavoriteList";
+import { useFocusedSelector } from "../hooks/useFocusedSelector";
 import { useLayout } from "../theme/useLayout";
 
 export function FavoritesScreen(): ReactElement {
   const navigation = useNavigation();
   const { isWrist } = useLayout();
-  const favorites = useAppSelector(selectFavorites);
+  const favorites = useFocusedSelector(selectFavorites);
   const [mode, setMode] = useState<"browse" | "search" | "reorder">("browse");
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { ScrollView } from "react-native";
 
 import { Screen, scrollStyles } from "../components/Screen";
@@ -12,15 +12,21 @@ import {
 } from "../features/settings/SettingsSections";
 
 export function SettingsScreen(): ReactElement {
+  // The sections below the first screenful are rendered after the first frame.
+  const showsAllSections = useDeferredValue(true, false);
   return (
     <Screen>
       <ScreenHeader title="Settings" subtitle="No account, no ads, no tracking" />
       <ScrollView contentContainerStyle={scrollStyles.content}>
         <RollingSection />
         <AppearanceSection />
-        <TableSection />
-        <BackupSection />
-        <AboutSection />
+        {showsAllSections && (
+          <>
+            <TableSection />
+            <BackupSection />
+            <AboutSection />
+          </>
+        )}
       </ScrollView>
     </Screen>
   );

@@ -24,9 +24,13 @@ export function useTheme(): Theme {
 export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
   createStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const darkStyles = StyleSheet.create(createStyles(DARK_THEME));
-  const lightStyles = StyleSheet.create(createStyles(LIGHT_THEME));
+  // Created on first use, so that launch pays only for the first screen in one theme.
+  const stylesByTheme = new Map<Theme, Styles>();
+  function getStyles(theme: Theme): Styles {
+    if (!stylesByTheme.has(theme)) stylesByTheme.set(theme, StyleSheet.create(createStyles(theme)));
+    return stylesByTheme.get(theme)!;
+  }
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }

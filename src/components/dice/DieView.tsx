@@ -2,7 +2,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { describeDie, formatDieFace, formatDieName } from "../../core/dice/describeRoll";
-import type { Die } from "../../core/dice/die";
+import { isRaisedToMinimum, type Die } from "../../core/dice/die";
 import { getDieGlow, type Glow, type GlowSettings } from "../../core/dice/glow";
 import type { DiceResult } from "../../core/dice/resolveRoll";
 import { createStylesHook, useTheme } from "../../theme/ThemeProvider";
@@ -33,9 +33,10 @@ interface DieAppearance {
 
 function getBadge(die: Die): IconName | null {
   if (die.isRerolled) return "refresh";
+  if (!die.kept) return null;
   if (die.isSuccess) return "checkmark";
   if (die.isExploded) return "flash";
-  if (!die.isFate && die.countedValue !== die.value) return "arrow-up";
+  if (isRaisedToMinimum(die)) return "arrow-up";
   return die.sign < 0 ? "remove" : null;
 }
 
@@ -45,13 +46,13 @@ export function getDieAppearance(
   settings: GlowSettings,
 ): DieAppearance {
   const glow = getDieGlow(die, result, settings);
-  const isRaised = !die.isFate && die.countedValue !== die.value;
+
   const name = `${die.sign < 0 ? "−" : ""}${formatDieName(die)}${die.isExploded ? "!" : ""}`;
   return {
     description: describeDie(die, result),
     outlineSides: die.isFate ? FATE_OUTLINE_SIDES : die.sides,
     face: formatDieFace(die),
-    caption: isRaised ? `as ${die.countedValue}` : name,
+    caption: isRaisedToMinimum(die) ? `as ${die.countedValue}` : name,
     tone: die.kept ? (die.label ?? glow ?? "neutral") : "dropped",
     glow,
     badge: getBadge(die),

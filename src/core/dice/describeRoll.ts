@@ -1,7 +1,7 @@
 import { isSuccessPool } from "../notation/expression";
 import { sumBy } from "../numbers";
 import { formatCount, formatInteger, formatSignedInteger } from "../text";
-import type { Die, DualityOutcome } from "./die";
+import { isRaisedToMinimum, type Die, type DualityOutcome } from "./die";
 import { getDieScore } from "./evaluateTerm";
 import { getDieExtreme } from "./glow";
 import { getAllDice, type DiceResult, type RollResult } from "./resolveRoll";
@@ -56,7 +56,7 @@ function listDieStates(die: Die, result: DiceResult): string[] {
   if (!die.kept) return [die.isRerolled ? "rerolled" : "dropped"];
   return [
     getDieExtreme(die, result) === "max" && (die.value === die.sides ? "maximum" : "critical"),
-    !die.isFate && die.countedValue !== die.value && `counts as ${die.countedValue}`,
+    isRaisedToMinimum(die) && `counts as ${die.countedValue}`,
     die.isExploded && "exploded",
     die.isSuccess && "success",
     die.sign < 0 && "subtracted",
@@ -123,7 +123,7 @@ function formatKeptDice(result: RollResult): string {
   const keptDice = result.dice.filter((die) => die.kept);
   const addedAmount = result.total - sumBy(keptDice, getDieScore);
   const addedAmounts = addedAmount === 0 ? [] : [addedAmount];
-  if (keptDice.every((die) => die.isSuccess === undefined)) {
+  if (keptDice.every((die) => die.isSuccess === null)) {
     return formatSum([...keptDice.map(getDieScore), ...addedAmounts]);
   }
   const faces = keptDice.map((die) => `${die.countedValue}${die.isSuccess ? "✓" : ""}`);

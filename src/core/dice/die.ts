@@ -11,18 +11,33 @@ export interface Die {
   /** False if the die was dropped, rerolled or in the set that advantage discarded. */
   kept: boolean;
   label?: "hope" | "fear";
-  isFate?: boolean;
-  isRerolled?: boolean;
+  isFate: boolean;
+  isRerolled: boolean;
   /** True if the die added another die. */
-  isExploded?: boolean;
-  /** Undefined unless the die's term counts successes. */
-  isSuccess?: boolean;
+  isExploded: boolean;
+  /** `null` unless the die's term counts successes. */
+  isSuccess: boolean | null;
 }
 
 export type DualityOutcome = "hope" | "fear" | "critical";
 
-export function createDie(sides: number, value: number, sign: Sign): Die {
-  return { sides, value, countedValue: value, sign, kept: true };
+export function createDie(sides: number, value: number, sign: Sign, label?: Die["label"]): Die {
+  return {
+    sides,
+    value,
+    countedValue: value,
+    sign,
+    kept: true,
+    label,
+    isFate: false,
+    isRerolled: false,
+    isExploded: false,
+    isSuccess: null,
+  };
+}
+
+export function isRaisedToMinimum(die: Die): boolean {
+  return die.kept && die.countedValue > die.value;
 }
 
 export function getDualityOutcome(hopeValue: number, fearValue: number): DualityOutcome {

@@ -1,5 +1,5 @@
 import { sumBy } from "../numbers";
-import { createDie, type Die } from "./die";
+import { createDie } from "./die";
 import { evaluateTerm, getDieScore, type DrawValue, type TermResult } from "./evaluateTerm";
 import {
   DUALITY_ADVANTAGE_SIDES,
@@ -12,40 +12,34 @@ import {
 /** Returns the value source of one term in the first (0) or second (1) set. */
 export type GetTermDraw = (setIndex: number, termIndex: number) => DrawValue;
 
-export interface SelectedTermResult extends TermResult {
-  /** The dice of the result that advantage did not keep. */
-  discardedDice: Die[];
-}
-
 export interface Evaluation {
   total: number;
-  termResults: SelectedTermResult[];
+  termResults: TermResult[];
 }
 
-function selectResult(keptResult: TermResult, discardedResult?: TermResult): SelectedTermResult {
-  const discardedDice =
-    discardedResult?.dice.map((die) => ({ ...die, kept: false, isSuccess: undefined })) ?? [];
-  return { term: keptResult.term, total: keptResult.total, dice: keptResult.dice, discardedDice };
+function selectResult(keptResult: TermResult, discardedResult: TermResult): TermResult {
+  for (const die of discardedResult.dice) die.kept = false;
+  keptResult.discardedDice = discardedResult.dice;
+  return keptResult;
 }
 
-/** Applies the rules to natural values. Rolling and replaying differ only in `getTermDraw`. */
-export function evaluateRequest(request: RollRequest, getTermDraw: GetTermDraw): Evaluation {
-  const { expression, advantage } = request;
+/** Draws the second set, and updates `termResults`, which holds the first. */
+function applyAdvantage(
+  termResults: TermResult[],
+  request: RollRequest,
+  getTermDraw: GetTermDraw,
+): void {
+  const advantageSign = request.advantage === "adv" ? 1 : -1;
   const perDieModifier = getPerDieModifier(request);
-  const advantageSign = advantage === "dis" ? -1 : 1;
-  const evaluateAt = (setIndex: number, termIndex: number): TermResult =>
-    evaluateTerm(expression[termIndex]!, perDieModifier, getTermDraw(setIndex, termIndex));
-
-  const termResults = expression.map((_, termIndex) => selectResult(evaluateAt(0, termIndex)));
 
   for (const termIndexes of getAdvantageGroups(request)) {
-    const pairs = termIndexes.map((termIndex) => ({
-      termIndex,
-      first: termResults[termIndex]!,
-      second: evaluateAt(1, termIndex),
-    }));
-    const difference = sumBy(pairs, ({ first, second }) => second.total - first.total);
-    const keepsSecond = difference * advantageSign > 0;
+    const pairs = termIndexes.map((termIndex) => {
+      const first = termResults[termIndex]!;
+      const second = evaluateTerm(first.term, perDieModifier, getTermDraw(1, termIndex));
+      return { termIndex, first, second };
+    });
+    const keepsSecond =
+      advantageSign * sumBy(pairs, ({ first, second }) => second.total - first.total) > 0;
     for (const { termIndex, first, second } of pairs) {
       termResults[termIndex] = keepsSecond
         ? selectResult(second, first)
@@ -53,15 +47,22 @@ export function evaluateRequest(request: RollRequest, getTermDraw: GetTermDraw):
     }
   }
 
-  const dualityIndex = expression.findIndex((term) => term.kind === "duality");
-  const dualityResult = termResults[dualityIndex];
-  if (dualityResult && advantage !== "none") {
-    const value = getTermDraw(1, dualityIndex)(DUALITY_ADVANTAGE_SIDES);
+  termResults.forEach((result, termIndex) => {
+    if (result.term.kind !== "duality") return;
+    const value = getTermDraw(1, termIndex)(DUALITY_ADVANTAGE_SIDES);
     const advantageDie = createDie(DUALITY_ADVANTAGE_SIDES, value, advantageSign);
-    dualityResult.dice.push(advantageDie);
-    dualityResult.total += getDieScore(advantageDie);
-  }
+    result.dice.push(advantageDie);
+    result.total += getDieScore(advantageDie);
+  });
+}
 
+/** Applies the rules to natural values. Rolling and replaying differ only in `getTermDraw`. */
+export function evaluateRequest(request: RollRequest, getTermDraw: GetTermDraw): Evaluation {
+  const perDieModifier = getPerDieModifier(request);
+  const termResults = request.expression.map((term, termIndex) =>
+    evaluateTerm(term, perDieModifier, getTermDraw(0, termIndex)),
+  );
+  if (request.advantage !== "none") applyAdvantage(termResults, request, getTermDraw);
   const total = sumBy(termResults, (result) => result.total) + getTotalModifier(request);
   return { total, termResults };
 }

@@ -1,8 +1,8 @@
 import { parseValidExpression } from "../notation/parseExpression";
 import { sumBy } from "../numbers";
 import { getDualityOutcome, type Die, type DualityOutcome } from "./die";
-import { evaluateRequest, type SelectedTermResult } from "./evaluateRequest";
-import type { DrawValue } from "./evaluateTerm";
+import { evaluateRequest, type Evaluation } from "./evaluateRequest";
+import type { DrawValue, TermResult } from "./evaluateTerm";
 import type { RollOutcome } from "./rollDice";
 import { getTotalModifier, splitIntoParts, type RollRequest } from "./rollRequest";
 
@@ -46,7 +46,7 @@ function createReplayDraw(values: readonly number[] = []): DrawValue {
   };
 }
 
-function combineTermResults(termResults: SelectedTermResult[]): DiceResult {
+function combineTermResults(termResults: TermResult[]): DiceResult {
   const [hopeDie, fearDie] = termResults.find(({ term }) => term.kind === "duality")?.dice ?? [];
   return {
     total: sumBy(termResults, (result) => result.total),
@@ -56,12 +56,25 @@ function combineTermResults(termResults: SelectedTermResult[]): DiceResult {
   };
 }
 
+function replayValues(request: RollRequest, values: RollOutcome["values"]): Evaluation {
+  return evaluateRequest(request, (setIndex, termIndex) =>
+    createReplayDraw(values[setIndex]?.[termIndex]),
+  );
+}
+
+/** Returns whether the notation of `outcome` is valid and its values give its total. */
+export function isConsistentRoll(outcome: RollOutcome): boolean {
+  try {
+    return replayValues(getRollRequest(outcome), outcome.values).total === outcome.total;
+  } catch {
+    return false;
+  }
+}
+
 /** Derives the dice and totals of a stored roll. Throws if its values do not fit its notation. */
 export function resolveRoll(outcome: RollOutcome): RollResult {
   const request = getRollRequest(outcome);
-  const { total, termResults } = evaluateRequest(request, (setIndex, termIndex) =>
-    createReplayDraw(outcome.values[setIndex]?.[termIndex]),
-  );
+  const { total, termResults } = replayValues(request, outcome.values);
   const constantSum = sumBy(termResults, (result) =>
     result.term.kind === "constant" ? result.total : 0,
   );

@@ -35,17 +35,15 @@ export const DUALITY_ADVANTAGE_SIDES = 6;
 
 export function createRollRequest(
   expression: Expression,
-  overrides: Partial<RollRequest> = {},
+  {
+    modifier = 0,
+    modifierMode = "total",
+    advantage = "none",
+    advantageScope = "whole",
+    parts = [],
+  }: Partial<Omit<RollRequest, "expression">> = {},
 ): RollRequest {
-  return {
-    expression,
-    modifier: 0,
-    modifierMode: "total",
-    advantage: "none",
-    advantageScope: "whole",
-    parts: [],
-    ...overrides,
-  };
+  return { expression, modifier, modifierMode, advantage, advantageScope, parts };
 }
 
 export function hasLabelledPart(parts: readonly { label: string | null }[]): boolean {
@@ -96,6 +94,7 @@ export function getAdvantageGroups(request: RollRequest): number[][] {
 
 /** Returns `request.advantage`, or "none" if it applies to no die of the request. */
 export function getEffectiveAdvantage(request: RollRequest): Advantage {
+  if (request.advantage === "none") return "none";
   const hasEffect = getAdvantageGroups(request).length > 0 || hasDuality(request.expression);
   return hasEffect ? request.advantage : "none";
 }

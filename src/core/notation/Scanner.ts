@@ -9,6 +9,7 @@ export class Scanner {
 
   /** Consumes a match of the sticky `pattern` at the cursor; returns `null` if there is none. */
   consumeMatch(pattern: RegExp): RegExpExecArray | null {
+    if (this.isAtEnd()) return null;
     pattern.lastIndex = this.index;
     const match = pattern.exec(this.text);
     if (match) this.index = pattern.lastIndex;
@@ -17,6 +18,10 @@ export class Scanner {
 
   isAtEnd(): boolean {
     return this.index >= this.text.length;
+  }
+
+  isAtTermEnd(): boolean {
+    return this.isAtEnd() || this.text[this.index] === "+" || this.text[this.index] === "-";
   }
 
   getRemainingText(): string {

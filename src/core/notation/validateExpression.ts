@@ -1,6 +1,6 @@
-import { isInRange, sumBy } from "../numbers";
+import { isInRange } from "../numbers";
 import { countMatchingFaces, getExpectedDrawCount, getFaceProbability } from "./diceOptions";
-import { countTermDice, hasOptions } from "./expression";
+import { countTermDice } from "./expression";
 import type { DiceTerm, Expression, FateTerm, Term } from "./expression";
 import { formatExpression } from "./formatExpression";
 import {
@@ -80,7 +80,6 @@ function findSuccessError({ sides, options: { success } }: DiceTerm): string | n
 }
 
 function findOptionError(term: DiceTerm): string | null {
-  if (!hasOptions(term)) return null;
   return (
     findRerollError(term) ??
     findMinimumError(term) ??
@@ -106,21 +105,21 @@ function findTermError(term: Term): string | null {
 }
 
 export function findExpressionError(expression: Expression): string | null {
+  let diceTermCount = 0;
+  let dualityCount = 0;
+  let diceCount = 0;
+  let expectedDrawCount = 0;
   for (const term of expression) {
     const termError = findTermError(term);
     if (termError !== null) return termError;
+    if (term.kind !== "constant") diceTermCount += 1;
+    if (term.kind === "duality") dualityCount += 1;
+    diceCount += countTermDice(term);
+    expectedDrawCount += term.kind === "dice" ? getExpectedDrawCount(term) : countTermDice(term);
   }
-  const diceTerms = expression.filter((term) => term.kind !== "constant");
-  if (diceTerms.filter((term) => term.kind === "duality").length > 1) {
-    return "A roll can have only one Hope and Fear pair.";
-  }
-  if (diceTerms.length > MAX_DICE_TERMS) return `Up to ${MAX_DICE_TERMS} groups of dice in a roll.`;
-  if (sumBy(diceTerms, countTermDice) > MAX_DICE_PER_ROLL) {
-    return `Up to ${MAX_DICE_PER_ROLL} dice in a roll.`;
-  }
-  const expectedDrawCount = sumBy(diceTerms, (term) =>
-    term.kind === "dice" ? getExpectedDrawCount(term) : countTermDice(term),
-  );
+  if (dualityCount > 1) return "A roll can have only one Hope and Fear pair.";
+  if (diceTermCount > MAX_DICE_TERMS) return `Up to ${MAX_DICE_TERMS} groups of dice in a roll.`;
+  if (diceCount > MAX_DICE_PER_ROLL) return `Up to ${MAX_DICE_PER_ROLL} dice in a roll.`;
   if (expectedDrawCount > MAX_EXPECTED_DRAWS + ROUNDING_TOLERANCE) {
     return `That would take over ${MAX_EXPECTED_DRAWS} throws. Reroll or explode fewer dice.`;
   }

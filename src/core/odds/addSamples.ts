@@ -27,12 +27,13 @@ function accumulateRun(target: Float64Array, source: Float64Array, run: Run): vo
   const { offset, length, probability } = run;
   const sourceLength = source.length;
   const endIndex = sourceLength + length - 1;
+  const shiftedTarget = target.subarray(offset);
   let windowSum = 0;
   for (let index = 0; index < endIndex; index++) {
     if (index < sourceLength) windowSum += source[index]!;
     if (index >= length) windowSum -= source[index - length]!;
     // Rounding can leave the sum slightly negative in a far tail.
-    if (windowSum > 0) target[offset + index]! += windowSum * probability;
+    if (windowSum > 0) shiftedTarget[index]! += windowSum * probability;
   }
 }
 

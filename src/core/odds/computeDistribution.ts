@@ -18,6 +18,9 @@ export const INLINE_ODDS_LIMITS: OddsLimits = { maxTotalCount: 1000, maxStepCoun
 /** For odds that the player asked to see. */
 export const DETAILED_ODDS_LIMITS: OddsLimits = { maxTotalCount: 20_000, maxStepCount: 1_000_000 };
 
+/** The cost of scoring one face of a die, in inner-loop steps. */
+const STEPS_PER_FACE = 10;
+
 /** Returns the addends of each term, or `null` if a term both explodes and keeps. */
 function getAddendsByTerm(request: RollRequest): Addend[][] | null {
   const isSupported = request.expression.every(
@@ -68,12 +71,15 @@ export function computeDistribution(
   request: RollRequest,
   limits: OddsLimits = DETAILED_ODDS_LIMITS,
 ): Distribution | null {
-  const addendsByTerm = getAddendsByTerm(request);
-  if (!addendsByTerm) return null;
-  const { minimum, maximum } = sumRanges(addendsByTerm.flat(), 0);
-  if (maximum - minimum + 1 > limits.maxTotalCount) return null;
+  const budget = new StepBudget(limits.maxStepCount);
   try {
-    return sumTerms(request, addendsByTerm, new StepBudget(limits.maxStepCount));
+    const faceCount = sumBy(request.expression, (term) => (term.kind === "dice" ? term.sides : 0));
+    budget.reserveSteps(faceCount * STEPS_PER_FACE);
+    const addendsByTerm = getAddendsByTerm(request);
+    if (!addendsByTerm) return null;
+    const { minimum, maximum } = sumRanges(addendsByTerm.flat(), 0);
+    if (maximum - minimum + 1 > limits.maxTotalCount) return null;
+    return sumTerms(request, addendsByTerm, budget);
   } catch (error) {
     if (error instanceof BudgetExceededError) return null;
     throw error;

@@ -37,7 +37,7 @@ function createFaceTally({ sides, isFate }: DieSize): FaceTally {
 export function tallyRolls(rolls: readonly RollOutcome[]): FaceTally[] {
   const tallies = new Map<number | "fate", FaceTally>();
   for (const roll of rolls) {
-    for (const { sides, value, isFate = false } of getAllDice(resolveRoll(roll))) {
+    for (const { sides, value, isFate } of getAllDice(resolveRoll(roll))) {
       const key = isFate ? "fate" : sides;
       const tally = tallies.get(key) ?? createFaceTally({ sides, isFate });
       tally.faceCounts[value - 1]! += 1;
