@@ -12,5 +12,7 @@ module.exports = {
   transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
     pattern.replace("(?!(", `(?!(${TRANSFORMED_PACKAGES}|`),
   ),
+  // The entry that Metro uses. The prebuilt one has no compiled worklets.
+  moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src" },
   testTimeout: 60_000,
 };

@@ -1,11 +1,11 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 import { hideAsync } from "expo-splash-screen";
 import { AppState } from "react-native";
 
 import * as describeRoll from "../src/core/dice/describeRoll";
 import { createFakeServices } from "./fakes/createFakeServices";
 import { createTestRoll } from "./fakes/records";
-import { useFakeTimersInEachTest } from "./support/loadTestStore";
+import { installFakeTimers } from "./support/loadTestStore";
 import {
   advanceTime,
   pressButtons,
@@ -16,7 +16,7 @@ import {
 
 jest.mock("expo-splash-screen");
 
-useFakeTimersInEachTest();
+installFakeTimers();
 afterEach(() => jest.clearAllMocks());
 
 const HISTORY = { history: { rolls: [createTestRoll("2d6", [3, 4])] } };
@@ -74,8 +74,11 @@ test("leaving the foreground retries an unwritten value at once", async () => {
   await pressById("count-increment");
   services.storage.rejectsWrites = false;
 
-  for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-    listener("background");
+  act(() =>
+    jest
+      .mocked(AppState.addEventListener)
+      .mock.calls.forEach(([, listener]) => listener("background")),
+  );
   await advanceTime(0);
 
   expect(readStoredSlice(services, "setup").count).toBe(2);

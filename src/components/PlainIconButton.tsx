@@ -7,7 +7,7 @@ import { Icon, type IconName } from "./Icon";
 import { layoutStyles } from "./layoutStyles";
 import { Touchable, type TouchableProps } from "./Touchable";
 
-interface PlainIconButtonProps extends TouchableProps {
+export interface PlainIconButtonProps extends TouchableProps {
   icon: IconName;
   /** For screen readers. */
   label: string;

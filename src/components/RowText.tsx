@@ -6,7 +6,7 @@ import { useLayout } from "../theme/useLayout";
 import { AppText } from "./AppText";
 import { layoutStyles } from "./layoutStyles";
 
-export interface RowTextProps {
+interface RowTextProps {
   title: string;
   description?: string;
   color?: ColorName;

@@ -45,7 +45,13 @@ export function ScreenHeader({
       {hasBackButton && <BackButton />}
       <View style={[layoutStyles.fill, hasBackButton && styles.titleAfterButton]}>
         {title !== undefined && (
-          <AppText role="heading" variant={hasBackButton ? "heading" : "title"} numberOfLines={1}>
+          <AppText
+            role="heading"
+            variant={hasBackButton ? "heading" : "title"}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+            numberOfLines={1}
+          >
             {title}
           </AppText>
         )}

@@ -14,7 +14,7 @@ export interface SegmentOption<Value> {
   testID?: string;
 }
 
-export interface SegmentedControlProps<Value> {
+interface SegmentedControlProps<Value> {
   /** For screen readers. */
   label: string;
   options: readonly SegmentOption<Value>[];

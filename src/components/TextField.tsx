@@ -52,7 +52,7 @@ export function TextField({
   return (
     <View style={[layoutStyles.tightStack, style]}>
       {!isLabelHidden && (
-        <AppText variant="overline" color="secondaryText" aria-hidden numberOfLines={1}>
+        <AppText variant="overline" color="secondaryText" aria-hidden>
           {label}
         </AppText>
       )}

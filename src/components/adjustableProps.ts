@@ -17,7 +17,9 @@ export function getAdjustableProps(adjustable: Adjustable): AccessibilityProps {
   const { label, value, valueText, range, onStep, onRequestInput } = adjustable;
   return {
     accessible: true,
-    role: "slider",
+    // iOS derives the adjustable trait from this role only, not from "slider", and `role` overrides it.
+    accessibilityRole: "adjustable",
+    role: undefined,
     "aria-label": label,
     "aria-valuemin": range.minimum,
     "aria-valuemax": range.maximum,

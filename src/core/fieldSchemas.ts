@@ -7,7 +7,13 @@ import { countCharacters, formatRange, normalizeMathText, normalizeName } from "
 
 export const idSchema = v.pipe(v.string(), v.nonEmpty(), v.maxLength(36));
 
-export const timestampSchema = v.pipe(v.string(), v.isoTimestamp());
+/** Accepts any UTC offset and outputs UTC, so that timestamps compare as strings. */
+export const timestampSchema = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.toDate(),
+  v.transform((date) => date.toISOString()),
+);
 
 export function describeRangeError(range: IntegerRange): string {
   return `Enter a number from ${formatRange(range)}`;

@@ -6,7 +6,7 @@ export interface MotionReading {
   timestampMs: number;
 }
 
-export const SHAKE_DEBOUNCE_MS = 1000;
+const SHAKE_DEBOUNCE_MS = 1000;
 
 /** Acceleration magnitude that counts as a shake, for sensitivities 1 (low) to 5 (high). */
 const SHAKE_THRESHOLDS_G = [3.2, 2.7, 2.2, 1.9, 1.6];

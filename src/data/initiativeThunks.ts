@@ -7,8 +7,14 @@ import {
   type CombatantDetails,
 } from "../core/initiative/createCombatants";
 import { getNameKey } from "../core/text";
-import { combatantsAdded, combatantsRemoved, partySaved, removalUndone } from "./initiativeSlice";
-import { selectEncounterCombatants } from "./selectors";
+import {
+  combatantsAdded,
+  combatantsRemoved,
+  initiativeAssigned,
+  partySaved,
+  removalUndone,
+} from "./initiativeSlice";
+import { selectEncounterCombatants, selectUnrolledGroups } from "./selectors";
 import type { AppThunk } from "./store";
 import { toastShown } from "./toastSlice";
 
@@ -48,6 +54,18 @@ export function addCombatants({
       return createCombatant({ ...details, name }, { id: createId(), groupId, tieBreak });
     });
     return dispatch(addWithinLimit(combatants));
+  };
+}
+
+/** Stores a typed initiative. A first value also goes to the unrolled members of the same group. */
+export function enterInitiative(combatantId: string, initiative: number): AppThunk {
+  return (dispatch, getState) => {
+    const group = selectUnrolledGroups(getState()).find(({ combatantIds }) =>
+      combatantIds.includes(combatantId),
+    );
+    dispatch(
+      initiativeAssigned([{ combatantIds: group?.combatantIds ?? [combatantId], initiative }]),
+    );
   };
 }
 

@@ -2,6 +2,7 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import type { Favorite } from "../core/favorites/favorite";
 import { isInEncounter } from "../core/initiative/combatant";
+import { getRollGroups } from "../core/initiative/createCombatants";
 import { sortTurnOrder } from "../core/initiative/turnOrder";
 import type { Roll } from "./schemas";
 import type { RootState } from "./store";
@@ -34,6 +35,10 @@ export const selectGlowSettings = createSelector(
 export const selectEncounterCombatants = createSelector(
   [(state: RootState) => state.initiative.combatants],
   (combatants) => combatants.filter(isInEncounter),
+);
+
+export const selectUnrolledGroups = createSelector([selectEncounterCombatants], (combatants) =>
+  getRollGroups(combatants.filter(({ initiative }) => initiative === null)),
 );
 
 export const selectTurnOrder = createSelector([selectEncounterCombatants], sortTurnOrder);

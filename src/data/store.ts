@@ -60,7 +60,11 @@ export function loadStore(services: Services): Promise<LoadedStore> {
   });
 
   return new Promise((resolve) => {
-    const persistor = persistStore(store, null, () => resolve({ store, flushStorage }));
+    const persistor = persistStore(store, null, () => {
+      // A retry from this store could otherwise overwrite what its replacement saves.
+      if (store.getState().loadFailures.length > 0) writer.stopWriting();
+      resolve({ store, flushStorage });
+    });
 
     async function flushStorage(): Promise<void> {
       await persistor.flush();

@@ -4,7 +4,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import type { FavoritesStackParams, RootStackParams, TabParams } from "../routes";
-import { BigRollScreen } from "../screens/BigRollScreen";
+import type { BigRollScreen } from "../screens/BigRollScreen";
 import { FavoriteDetailScreen } from "../screens/FavoriteDetailScreen";
 import { FavoriteEditorScreen } from "../screens/FavoriteEditorScreen";
 import { FavoritesScreen } from "../screens/FavoritesScreen";
@@ -25,6 +25,15 @@ const SCREEN_OPTIONS = { headerShown: false };
 
 /** A transition would show the Roller's new total through Big Roll. */
 const BIG_ROLL_OPTIONS = { animation: "none", gestureEnabled: false } as const;
+
+/**
+ * Defers evaluating three until Big Roll first opens. Not `import()`: the dev server cannot serve
+ * a split bundle from outside its root, which is dev/.
+ */
+function loadBigRollScreen(): typeof BigRollScreen {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports
+  return require("../screens/BigRollScreen").BigRollScreen;
+}
 
 function FavoritesNavigator(): ReactElement {
   return (
@@ -63,7 +72,11 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
-        <RootStack.Screen name="BigRoll" component={BigRollScreen} options={BIG_ROLL_OPTIONS} />
+        <RootStack.Screen
+          name="BigRoll"
+          getComponent={loadBigRollScreen}
+          options={BIG_ROLL_OPTIONS}
+        />
         <RootStack.Screen name="FavoriteEditor" component={FavoriteEditorScreen} />
         <RootStack.Screen name="Statistics" component={StatisticsScreen} />
         <RootStack.Screen name="Manual" component={ManualScreen} />

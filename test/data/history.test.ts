@@ -5,9 +5,9 @@ import { createRollAgainRequest } from "../../src/data/rollSources";
 import { selectFavorites, selectRolls } from "../../src/data/selectors";
 import { createLargeData } from "../fakes/largeData";
 import { createTestFavorite, createTestRequest, createTestRoll } from "../fakes/records";
-import { loadTestStore, useFakeTimersInEachTest } from "../support/loadTestStore";
+import { loadTestStore, installFakeTimers } from "../support/loadTestStore";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 const D6_REQUEST = { request: createTestRequest("1d6"), source: "roller" };
 

@@ -5,14 +5,15 @@ import { getCurrentCombatant } from "../../src/core/initiative/turnOrder";
 import * as actions from "../../src/data/initiativeSlice";
 import {
   addCombatants,
+  enterInitiative,
   loadParty,
   removeCombatantWithUndo,
   saveParty,
 } from "../../src/data/initiativeThunks";
 import { selectTurnOrder } from "../../src/data/selectors";
-import { loadTestStore, useFakeTimersInEachTest } from "../support/loadTestStore";
+import { loadTestStore, installFakeTimers } from "../support/loadTestStore";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 function createAddAction(name, fields = {}) {
   return addCombatants({
@@ -146,6 +147,17 @@ describe("quantity", () => {
     });
 
     expect(getRollGroups(getTurnOrder()).map(({ name }) => name)).toEqual(expectedNames);
+  });
+
+  test("a first typed initiative goes to the whole group, and a later one to one member", async () => {
+    const { dispatch, getTurnOrder, findCombatant } = await loadEncounter({
+      Goblin: { kind: "enemy", quantity: 3 },
+    });
+
+    dispatch(enterInitiative(findCombatant("Goblin 2").id, 12));
+    dispatch(enterInitiative(findCombatant("Goblin 3").id, 4));
+
+    expect(getTurnOrder().map(({ initiative }) => initiative)).toEqual([12, 12, 4]);
   });
 
   test("adds nobody if the total would exceed 100", async () => {

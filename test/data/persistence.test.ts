@@ -8,9 +8,9 @@ import { stepField } from "../../src/features/roller/setupActions";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { createTestRequest, createTestRoll } from "../fakes/records";
 import storedFixture from "../fixtures/storage-v1.json";
-import { loadTestStore, useFakeTimersInEachTest } from "../support/loadTestStore";
+import { loadTestStore, installFakeTimers } from "../support/loadTestStore";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 const HISTORY_KEY = "nibble:history";
 const ROLL = createTestRoll("2d6", [3, 4]);
@@ -147,6 +147,22 @@ describe("after a rejected write", () => {
 
     expect(getState().toast).toBeNull();
   });
+});
+
+test("a store that failed to load never overwrites what its replacement saves", async () => {
+  const services = createServicesWithHistory();
+  services.storage.values.set("nibble:favorites", "{damaged");
+  services.storage.rejectsWrites = true;
+  await loadStore(services);
+  await jest.advanceTimersByTimeAsync(50);
+  services.storage.rejectsWrites = false;
+  await resetStoredSlice("favorites", services);
+
+  const { dispatch } = await loadTestStore({}, services);
+  dispatch(RECORD_ROLL);
+  await jest.advanceTimersByTimeAsync(2 * WRITE_RETRY_DELAY_MS);
+
+  expect(JSON.parse(services.storage.values.get(HISTORY_KEY)).rolls).toHaveLength(2);
 });
 
 test("a reset removes nothing if the copy cannot be written", async () => {

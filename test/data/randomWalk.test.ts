@@ -30,9 +30,9 @@ import {
 } from "../../src/features/roller/setupActions";
 import { createSeededRandomSource } from "../fakes/randomSources";
 import { createTestFavorite } from "../fakes/records";
-import { loadTestStore, useFakeTimersInEachTest } from "../support/loadTestStore";
+import { loadTestStore, installFakeTimers } from "../support/loadTestStore";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 const ACTION_COUNT = 2000;
 const NOTATIONS = ["1d20+5", "4d6kh3", "duality+1d6", "3d10!>=8", "4dF-1", "2d6r1min2", "7"];

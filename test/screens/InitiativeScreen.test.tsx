@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { createTestCombatant } from "../fakes/records";
-import { useFakeTimersInEachTest } from "../support/loadTestStore";
+import { installFakeTimers } from "../support/loadTestStore";
 import { pressButtons, pressById, readStoredSlice, renderApp } from "../support/renderApp";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 const ROLLED_COMBATANTS = [18, 12, 5].map((initiative, index) =>
   createTestCombatant("ABC"[index], { initiative }),

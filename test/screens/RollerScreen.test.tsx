@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Keyboard } from "react-native";
 
-import { useFakeTimersInEachTest } from "../support/loadTestStore";
+import { installFakeTimers } from "../support/loadTestStore";
 import {
   advanceTime,
   performAccessibilityAction,
@@ -11,7 +11,7 @@ import {
   renderApp,
 } from "../support/renderApp";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 async function shakePhone(services, durationMs = 300) {
   // In short bursts, so that a screen which opens midway receives the rest.
@@ -161,6 +161,17 @@ describe("with a screen reader", () => {
 
     expect(screen.getByTestId("setup-label")).toHaveTextContent(expectedLabel);
   });
+
+  test.each(["count-value", "modifier-value", "wheel"])(
+    "%s has the role that iOS makes adjustable",
+    async (testId) => {
+      await renderApp();
+
+      const { role, accessibilityRole } = screen.getByTestId(testId).props;
+
+      expect(role ?? accessibilityRole).toBe("adjustable");
+    },
+  );
 
   test("the result is announced", async () => {
     const services = await renderApp({

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { useFakeTimersInEachTest } from "../support/loadTestStore";
+import { installFakeTimers } from "../support/loadTestStore";
 import {
   pressButtons,
   pressById,
@@ -9,7 +9,7 @@ import {
   renderApp,
 } from "../support/renderApp";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 async function openSettings(options = {}) {
   const services = await renderApp(options);

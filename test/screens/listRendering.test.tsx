@@ -2,10 +2,10 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import * as card from "../../src/components/Card";
 import { createLargeData } from "../fakes/largeData";
-import { useFakeTimersInEachTest } from "../support/loadTestStore";
+import { installFakeTimers } from "../support/loadTestStore";
 import { advanceTime, pressById, renderApp } from "../support/renderApp";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 const SCREENFUL_ROW_COUNT = 12;
 const cardRow = jest.spyOn(card, "CardRow");

@@ -17,7 +17,7 @@ export async function loadTestStore(options = {}, services = createFakeServices(
   };
 }
 
-export function useFakeTimersInEachTest() {
+export function installFakeTimers() {
   beforeEach(() => jest.useFakeTimers({ doNotFake: ["queueMicrotask"] }));
   afterEach(() => jest.clearAllTimers());
 }

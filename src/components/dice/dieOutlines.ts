@@ -8,6 +8,8 @@ interface DieOutline {
   numeralWidth: number;
 }
 
+export const HEXAGON_PATH = "M50 3L91 26V74L50 97L9 74V26Z";
+
 const OUTLINES_BY_SIDES: Partial<Record<number, DieOutline>> = {
   4: { outline: "M50 6L96 88H4Z", facets: "", numeralOffset: 0.11, numeralWidth: 0.5 },
   6: {
@@ -35,7 +37,7 @@ const OUTLINES_BY_SIDES: Partial<Record<number, DieOutline>> = {
     numeralWidth: 0.56,
   },
   20: {
-    outline: "M50 3L91 26V74L50 97L9 74V26Z",
+    outline: HEXAGON_PATH,
     facets: "M50 18L82 71H18ZM50 3V18M9 26L50 18L91 26L82 71L50 97L18 71ZM9 74L18 71M91 74L82 71",
     numeralOffset: 0.03,
     numeralWidth: 0.54,

@@ -9,7 +9,7 @@ export const MODIFIER_MODES = ["total", "perDie"] as const;
 
 export type Advantage = (typeof ADVANTAGES)[number];
 export type AdvantageScope = (typeof ADVANTAGE_SCOPES)[number];
-export type ModifierMode = (typeof MODIFIER_MODES)[number];
+type ModifierMode = (typeof MODIFIER_MODES)[number];
 
 /** The next `termCount` terms of an expression, which have a subtotal of their own. */
 export interface RollPart {

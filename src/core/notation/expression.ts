@@ -5,7 +5,7 @@ export interface Comparison {
   value: number;
 }
 
-export interface RerollOption {
+interface RerollOption {
   isOnce: boolean;
   comparison: Comparison;
 }

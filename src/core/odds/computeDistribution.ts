@@ -16,7 +16,7 @@ export interface OddsLimits {
 export const INLINE_ODDS_LIMITS: OddsLimits = { maxTotalCount: 1000, maxStepCount: 25_000 };
 
 /** For odds that the player asked to see. */
-export const DETAILED_ODDS_LIMITS: OddsLimits = { maxTotalCount: 20_000, maxStepCount: 1_000_000 };
+const DETAILED_ODDS_LIMITS: OddsLimits = { maxTotalCount: 20_000, maxStepCount: 1_000_000 };
 
 /** The cost of scoring one face of a die, in inner-loop steps. */
 const STEPS_PER_FACE = 10;

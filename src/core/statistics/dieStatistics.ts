@@ -4,7 +4,7 @@ import type { RollOutcome } from "../dice/rollDice";
 import { sumBy } from "../numbers";
 import { testUniformity } from "./chiSquared";
 
-export const SELF_TEST_ROLL_COUNT = 10_000;
+const SELF_TEST_ROLL_COUNT = 10_000;
 
 /** The chi-squared approximation needs this expected count on every face. */
 const MIN_EXPECTED_FACE_COUNT = 5;

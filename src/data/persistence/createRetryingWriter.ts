@@ -7,6 +7,8 @@ export interface RetryingWriter {
   writeValue(key: string, value: string): Promise<void>;
   /** Attempts every unwritten value now. Never rejects. */
   flushValues(): Promise<void>;
+  /** Ends all writing and retrying, for a store that another one will replace. */
+  stopWriting(): void;
 }
 
 /**
@@ -19,11 +21,13 @@ export function createRetryingWriter(
 ): RetryingWriter {
   const pendingWrites = new Map<string, { value: string; hasFailed: boolean }>();
   let queue = Promise.resolve();
+  let isStopped = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function writePendingValues(): Promise<void> {
     clearTimeout(retryTimer);
     for (const [key, write] of [...pendingWrites]) {
+      if (isStopped) return;
       try {
         await storage.setItem(key, write.value);
         if (pendingWrites.get(key) === write) pendingWrites.delete(key);
@@ -44,6 +48,9 @@ export function createRetryingWriter(
     writeValue(key, value) {
       pendingWrites.set(key, { value, hasFailed: false });
       return flushValues();
+    },
+    stopWriting() {
+      isStopped = true;
     },
     flushValues,
   };

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from "react";
-import { Pressable, StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "../../components/AppText";
@@ -31,7 +31,8 @@ export function BigRollView({
   onClose(): void;
 }): ReactElement {
   const insets = useSafeAreaInsets();
-  const { gutter, isWrist, isShort } = useLayout();
+  const { width } = useWindowDimensions();
+  const { gutter, contentWidth, isWrist, isShort } = useLayout();
   const glowSettings = useAppSelector(selectGlowSettings);
   const { roll, animation, isSettled, handleTap, rollAgain } = useBigRoll(firstRoll);
   const result = useMemo(() => resolveRoll(roll), [roll]);
@@ -47,7 +48,7 @@ export function BigRollView({
   const padding = {
     paddingTop: insets.top + SPACING.xs,
     paddingBottom: insets.bottom + gutter,
-    paddingHorizontal: gutter,
+    paddingHorizontal: (width - contentWidth) / 2,
   };
   return (
     <SwipeArea

@@ -18,7 +18,7 @@ interface DiceCanvasProps {
 }
 
 /** Draws `dice` with GL: every frame while they move, and one frame once they have settled. */
-export default function DiceCanvas({
+export function DiceCanvas({
   dice,
   area,
   animation,

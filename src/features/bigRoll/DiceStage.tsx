@@ -1,4 +1,4 @@
-import { lazy, Suspense, useMemo, useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { DiceList } from "../../components/dice/DiceList";
@@ -7,12 +7,10 @@ import { layoutStyles } from "../../components/layoutStyles";
 import type { RollResult } from "../../core/dice/resolveRoll";
 import { selectGlowSettings } from "../../data/selectors";
 import { useAppSelector } from "../../data/storeHooks";
+import { DiceCanvas } from "./DiceCanvas";
 import type { Rectangle } from "./scene/layoutDice";
 import { getStageDice, MAX_STAGE_DICE } from "./stageDice";
 import type { RollAnimation } from "./timing";
-
-// Loaded on demand, so that three is not evaluated until Big Roll first opens.
-const DiceCanvas = lazy(() => import("./DiceCanvas"));
 
 interface DiceStageProps {
   result: RollResult;
@@ -48,15 +46,13 @@ export function DiceStage({ result, animation, isSettled, area }: DiceStageProps
   if (hasFailed) return flatDice;
   return (
     <ErrorBoundary renderFallback={() => flatDice}>
-      <Suspense>
-        <DiceCanvas
-          dice={dice}
-          area={area}
-          animation={animation}
-          isSettled={isSettled}
-          onError={() => setHasFailed(true)}
-        />
-      </Suspense>
+      <DiceCanvas
+        dice={dice}
+        area={area}
+        animation={animation}
+        isSettled={isSettled}
+        onError={() => setHasFailed(true)}
+      />
     </ErrorBoundary>
   );
 }

@@ -9,6 +9,7 @@ import { layoutStyles } from "../../components/layoutStyles";
 import { PlainIconButton } from "../../components/PlainIconButton";
 import { Touchable } from "../../components/Touchable";
 import { formatRollTitle } from "../../core/dice/describeRoll";
+import { hasLabelledPart } from "../../core/dice/rollRequest";
 import type { Favorite } from "../../core/favorites/favorite";
 import { createRollAllRequest } from "../../core/favorites/favoriteRequests";
 import { favoriteMoved } from "../../data/favoritesSlice";
@@ -45,7 +46,7 @@ export const FavoriteRow = memo(function FavoriteRow({
     [favorite],
   );
   const result = roll && !isReordering && <FavoriteRowResult roll={roll} />;
-  const labelledPartCount = roll?.parts.some((part) => part.label !== null) ? roll.parts.length : 0;
+  const labelledPartCount = roll && hasLabelledPart(roll.parts) ? roll.parts.length : 0;
   const isResultInline = !isWrist && labelledPartCount <= (isNarrow ? 0 : MAX_INLINE_PART_COUNT);
 
   return (

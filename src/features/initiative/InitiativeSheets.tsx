@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { createOkActions, NumberPadSheet } from "../../components/NumberPadSheet";
 import { Sheet } from "../../components/overlay/Sheet";
 import { HIT_POINT_RANGE, INITIATIVE_RANGE } from "../../core/initiative/combatant";
-import { hitPointsAdjusted, initiativeAssigned } from "../../data/initiativeSlice";
+import { hitPointsAdjusted } from "../../data/initiativeSlice";
+import { enterInitiative } from "../../data/initiativeThunks";
 import { selectEncounterCombatants } from "../../data/selectors";
 import { useAppDispatch, useAppSelector } from "../../data/storeHooks";
 import { CombatantFormSheet } from "./CombatantFormSheet";
@@ -61,9 +62,7 @@ function CombatantSheet({
           subtitle={`${name}'s total, bonus included`}
           range={INITIATIVE_RANGE}
           currentValue={initiative}
-          actions={createOkActions((value) =>
-            dispatch(initiativeAssigned([{ combatantIds: [id], initiative: value }])),
-          )}
+          actions={createOkActions((value) => dispatch(enterInitiative(id, value)))}
           onClose={closeSheet}
         />
       );

@@ -4,7 +4,7 @@ import { drawTieBreak, getRollGroups } from "../../core/initiative/createCombata
 import type { RollGroup } from "../../core/initiative/createCombatants";
 import { createDiceTerm } from "../../core/notation/expression";
 import { initiativeAssigned, roundReset } from "../../data/initiativeSlice";
-import { selectEncounterCombatants } from "../../data/selectors";
+import { selectEncounterCombatants, selectUnrolledGroups } from "../../data/selectors";
 import { useAppStore } from "../../data/storeHooks";
 import { useRandomAction, useRollDice } from "../../hooks/useRollDice";
 import { useServices } from "../../services/ServicesContext";
@@ -43,8 +43,7 @@ export function useRollInitiative(): InitiativeRolls {
 
   return {
     rollMissing() {
-      const combatants = selectEncounterCombatants(store.getState());
-      rollGroups(getRollGroups(combatants.filter(({ initiative }) => initiative === null)));
+      rollGroups(selectUnrolledGroups(store.getState()));
     },
     async rerollEveryone() {
       const isConfirmed = await requestConfirmation({

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { AppText } from "../../components/AppText";
+import { HEXAGON_PATH } from "../../components/dice/dieOutlines";
 import { layoutStyles } from "../../components/layoutStyles";
 import { PlainIconButton } from "../../components/PlainIconButton";
 import { Touchable } from "../../components/Touchable";
@@ -12,8 +13,6 @@ import { FONT_SIZES } from "../../theme/tokens";
 import { selectIsDualitySetup } from "./rollerRequest";
 import { StepperCaption } from "./StepperCaption";
 import { useStepperControls, type StepperProps } from "./useStepperControls";
-
-const HEXAGON_PATH = "M50 3L91 26V74L50 97L9 74V26Z";
 
 export function CountStepper({
   height,
@@ -52,23 +51,9 @@ export function CountStepper({
   return (
     <View style={[layoutStyles.fill, layoutStyles.tightStack]}>
       <View style={styles.controls}>
-        <PlainIconButton
-          icon="remove"
-          color="text"
-          disabled={isDisabled}
-          style={layoutStyles.shrink}
-          hitSlop={6}
-          {...decrementProps}
-        />
+        <PlainIconButton disabled={isDisabled} {...decrementProps} />
         {hexagon}
-        <PlainIconButton
-          icon="add"
-          color="text"
-          disabled={isDisabled}
-          style={layoutStyles.shrink}
-          hitSlop={6}
-          {...incrementProps}
-        />
+        <PlainIconButton disabled={isDisabled} {...incrementProps} />
       </View>
       <StepperCaption text="Dice" isWheelTarget={isWheelTarget} />
     </View>

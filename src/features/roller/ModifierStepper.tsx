@@ -32,15 +32,7 @@ export function ModifierStepper({
 
   const pill = (
     <View style={[styles.pill, isWheelTarget && styles.wheelTarget, { height }]}>
-      {!isMinimal && (
-        <PlainIconButton
-          icon="remove"
-          color="text"
-          style={layoutStyles.shrink}
-          hitSlop={6}
-          {...decrementProps}
-        />
-      )}
+      {!isMinimal && <PlainIconButton {...decrementProps} />}
       <Touchable {...valueProps} style={[layoutStyles.center, styles.value]}>
         <AppText
           variant="numeral"
@@ -59,15 +51,7 @@ export function ModifierStepper({
           </AppText>
         )}
       </Touchable>
-      {!isMinimal && (
-        <PlainIconButton
-          icon="add"
-          color="text"
-          style={layoutStyles.shrink}
-          hitSlop={6}
-          {...incrementProps}
-        />
-      )}
+      {!isMinimal && <PlainIconButton {...incrementProps} />}
     </View>
   );
   if (isMinimal) return pill;

@@ -39,22 +39,30 @@ export function Wheel({ width }: { width: number }): ReactElement {
     stepTarget(stepCount * (speed > FAST_DRAG_SPEED ? FAST_STEP_SIZES[target] : 1));
   }
 
+  // Android extends the touch area through the gesture, and iOS through the view.
+  const extraWidth = (TOUCH_TARGET_SIZE - width) / 2;
+  const hitSlop = { left: extraWidth, right: extraWidth };
   const gesture = Gesture.Pan()
     // Activates before the swipe gesture of the card around it.
     .minDistance(1)
-    .hitSlop({ horizontal: (TOUCH_TARGET_SIZE - width) / 2 })
+    .hitSlop(hitSlop)
     .onChange(({ changeY, velocityY }) => {
+      "worklet";
       const distance = remainder.get() + changeY;
       const stepCount = Math.trunc(distance / STEP_DISTANCE);
       remainder.set(distance - stepCount * STEP_DISTANCE);
       if (stepCount !== 0) scheduleOnRN(handleDrag, -stepCount, Math.abs(velocityY));
     })
-    .onFinalize(() => remainder.set(withTiming(0, { duration: PRESS_DURATION_MS })));
+    .onFinalize(() => {
+      "worklet";
+      remainder.set(withTiming(0, { duration: PRESS_DURATION_MS }));
+    });
 
   return (
     <GestureDetector gesture={gesture}>
       <View
         testID="wheel"
+        hitSlop={hitSlop}
         style={[styles.wheel, { width }]}
         {...getAdjustableProps({ label: `Wheel: ${title}`, value, range, onStep: stepTarget })}
       >

@@ -1,5 +1,7 @@
-import type { TouchableProps } from "../../components/Touchable";
 import { getAdjustableProps } from "../../components/adjustableProps";
+import { layoutStyles } from "../../components/layoutStyles";
+import type { PlainIconButtonProps } from "../../components/PlainIconButton";
+import type { TouchableProps } from "../../components/Touchable";
 import { useAppDispatch, useAppSelector } from "../../data/storeHooks";
 import { wheelTargetSelected } from "../../data/wheelTargetSlice";
 import { selectWheelTarget, SETUP_FIELDS, stepField } from "./setupActions";
@@ -15,8 +17,8 @@ interface StepperControls {
   value: number;
   isWheelTarget: boolean;
   valueProps: TouchableProps;
-  decrementProps: TouchableProps & { label: string };
-  incrementProps: TouchableProps & { label: string };
+  decrementProps: PlainIconButtonProps;
+  incrementProps: PlainIconButtonProps;
 }
 
 const BUTTON_LABELS = {
@@ -39,11 +41,16 @@ export function useStepperControls(
     dispatch(stepField(field, offset));
   }
 
-  const getButtonProps = (name: "decrement" | "increment"): StepperControls["incrementProps"] => ({
+  const getButtonProps = (name: "decrement" | "increment"): PlainIconButtonProps => ({
+    icon: name === "increment" ? "add" : "remove",
+    color: "text",
     label: BUTTON_LABELS[field][name],
     testID: `${field}-${name}`,
     onPress: () => stepValue(name === "increment" ? 1 : -1),
     onLongPress: onRequestInput,
+    // On a narrow screen the buttons shrink, and the slop restores their touch target.
+    style: layoutStyles.shrink,
+    hitSlop: 6,
   });
 
   return {

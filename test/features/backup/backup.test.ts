@@ -34,6 +34,7 @@ function editFixture(changes) {
 describe("reading", () => {
   test.each([
     ["as exported", FIXTURE_TEXT],
+    ["with times in another zone", FIXTURE_TEXT.replaceAll("T20:00:00.000Z", "T15:00:00-05:00")],
     ["with a byte order mark", `\ufeff${FIXTURE_TEXT}`],
     ["with CRLF line ends", FIXTURE_TEXT.replaceAll("\n", "\r\n")],
     ["indented with tabs", JSON.stringify(JSON.parse(FIXTURE_TEXT), null, "\t")],

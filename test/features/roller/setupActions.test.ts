@@ -7,9 +7,9 @@ import {
   selectWheelTarget,
   stepField,
 } from "../../../src/features/roller/setupActions";
-import { loadTestStore, useFakeTimersInEachTest } from "../../support/loadTestStore";
+import { loadTestStore, installFakeTimers } from "../../support/loadTestStore";
 
-useFakeTimersInEachTest();
+installFakeTimers();
 
 test.each([
   [

@@ -74,7 +74,7 @@ export function getPose(
   const distance = remaining ** 3 * THROW_DISTANCE;
   return {
     x: slot.x + distance * 0.6 * Math.cos(angle),
-    y: slot.y + distance,
+    y: slot.y - distance,
     elevation: Math.abs(Math.sin(remaining * (BOUNCE_COUNT - 0.5) * Math.PI)) * remaining ** 1.5,
     orientation,
   };
