@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { createStylesHook } from "../theme/ThemeProvider";
 import type { ColorName } from "../theme/themes";
-import { RADII, SPACING, TOUCH_TARGET_SIZE } from "../theme/tokens";
+import { FONT_SIZES, RADII, SPACING, TOUCH_TARGET_SIZE } from "../theme/tokens";
 import { useLayout } from "../theme/useLayout";
 import { AppText } from "./AppText";
 import { GradientFill } from "./GradientFill";
@@ -52,6 +52,7 @@ export function Button({ label, tone = "neutral", style, ...props }: ButtonProps
     >
       <AppText
         variant={isNarrow ? "control" : "name"}
+        size={isWrist ? FONT_SIZES.small : undefined}
         color={CONTENT_COLORS[tone]}
         isCentered
         style={layoutStyles.shrink}

@@ -30,8 +30,8 @@ export function OddsSummary({ request }: { request: RollRequest }): ReactElement
       average: formatAverage(getMean(distribution)),
     };
   }, [deferredRequest]);
-  // On a narrow screen, the words that explain the options need the width.
-  const hasRoomForHistogram = !isNarrow || !deferredRequest.expression.some(hasOptions);
+  // Options are explained in words beside the summary, and those need the width.
+  const isCompact = isNarrow || deferredRequest.expression.some(hasOptions);
 
   return (
     <>
@@ -42,9 +42,7 @@ export function OddsSummary({ request }: { request: RollRequest }): ReactElement
         onPress={() => setIsSheetOpen(true)}
         style={[layoutStyles.row, styles.summary]}
       >
-        {summary && hasRoomForHistogram && (
-          <Histogram bins={summary.bins} width={isNarrow ? 48 : 60} height={20} />
-        )}
+        {summary && <Histogram bins={summary.bins} width={isCompact ? 36 : 60} height={20} />}
         <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={1}>
           {summary ? `avg ${summary.average}` : "Odds"}
         </AppText>

@@ -1,5 +1,5 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "../../components/AppText";
 import { DiceList, MIN_DIE_SIZE } from "../../components/dice/DiceList";
@@ -45,7 +45,7 @@ export function RollResults({ dieSize }: { dieSize: number }): ReactElement {
     );
     const addedAmount = hasParts || isWrist ? "" : formatAddedAmount(result);
     return (
-      <>
+      <View style={[layoutStyles.wrappingRow, styles.roll]}>
         {hasParts && <PartTotals rollId={roll.id} parts={result.parts} isCentered />}
         <DiceList result={result} dieSize={size} hasCaptions={!isWrist && !isDense} isCentered>
           {addedAmount !== "" && (
@@ -60,7 +60,7 @@ export function RollResults({ dieSize }: { dieSize: number }): ReactElement {
           )}
           {isWrist && <DualityOutcomeLabel outcome={result.dualityOutcome} />}
         </DiceList>
-      </>
+      </View>
     );
   };
 
@@ -77,7 +77,8 @@ export function RollResults({ dieSize }: { dieSize: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: "center", gap: SPACING.xs, paddingVertical: 6 },
+  content: { flexGrow: 1, justifyContent: "center", paddingVertical: 6 },
+  roll: { justifyContent: "center", columnGap: SPACING.xl },
   // Lifts the amount to the level of the dice, above their captions.
   addedAmount: { paddingBottom: 18 },
 });

@@ -18,6 +18,20 @@ export interface RollerMetrics {
 }
 
 const TALL_SAFE_HEIGHT = 750;
+const TABLET_SAFE_HEIGHT = 960;
+
+const TABLET_METRICS: RollerMetrics = {
+  gap: 16,
+  cardHeight: 400,
+  cardPadding: 20,
+  digitSize: 72,
+  stepperHeight: 64,
+  fieldHeight: 68,
+  keyHeight: 54,
+  keyGap: 8,
+  rollButtonHeight: 128,
+  dieSize: 76,
+};
 
 const TALL_METRICS: RollerMetrics = {
   gap: 12,
@@ -63,5 +77,7 @@ export function useRollerMetrics(): RollerMetrics {
   const { height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   if (isShort) return SHORT_METRICS;
-  return height - top - bottom < TALL_SAFE_HEIGHT ? MEDIUM_METRICS : TALL_METRICS;
+  const safeHeight = height - top - bottom;
+  if (safeHeight >= TABLET_SAFE_HEIGHT) return TABLET_METRICS;
+  return safeHeight >= TALL_SAFE_HEIGHT ? TALL_METRICS : MEDIUM_METRICS;
 }
