@@ -12,7 +12,7 @@ import { AppText, type AppTextProps } from "../AppText";
 import { fitFontSize } from "../fitFontSize";
 
 const START_SCALE = 0.72;
-const SPRING_CONFIG = { damping: 14, stiffness: 380, mass: 0.7 };
+const SPRING_CONFIG = { duration: 260, dampingRatio: 0.6 };
 
 interface RollTotalProps extends Pick<AppTextProps, "color" | "testID"> {
   total: number;

@@ -1,10 +1,12 @@
 import type { KeyValueStorage } from "../../services/services";
 
+/** Two frames, so that a change is drawn before a long history is serialized. */
+const WRITE_DELAY_MS = 32;
 export const WRITE_RETRY_DELAY_MS = 5000;
 
 export interface RetryingWriter {
-  /** Queues `value`, replacing any unwritten value of `key`. Never rejects. */
-  writeValue(key: string, value: string): Promise<void>;
+  /** Queues `value` to be stored as JSON, replacing any unwritten value of `key`. */
+  queueValue(key: string, value: object): void;
   /** Attempts every unwritten value now. Never rejects. */
   flushValues(): Promise<void>;
   /** Ends all writing and retrying, for a store that another one will replace. */
@@ -19,7 +21,7 @@ export function createRetryingWriter(
   storage: KeyValueStorage,
   onWriteError: () => void,
 ): RetryingWriter {
-  const pendingWrites = new Map<string, { value: string; hasFailed: boolean }>();
+  const pendingWrites = new Map<string, { value: object; hasFailed: boolean }>();
   let queue = Promise.resolve();
   let isStopped = false;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -29,7 +31,7 @@ export function createRetryingWriter(
     for (const [key, write] of [...pendingWrites]) {
       if (isStopped) return;
       try {
-        await storage.setItem(key, write.value);
+        await storage.setItem(key, JSON.stringify(write.value));
         if (pendingWrites.get(key) === write) pendingWrites.delete(key);
       } catch {
         if (!write.hasFailed) onWriteError();
@@ -45,13 +47,13 @@ export function createRetryingWriter(
   }
 
   return {
-    writeValue(key, value) {
+    queueValue(key, value) {
       pendingWrites.set(key, { value, hasFailed: false });
-      return flushValues();
+      setTimeout(flushValues, WRITE_DELAY_MS);
     },
+    flushValues,
     stopWriting() {
       isStopped = true;
     },
-    flushValues,
   };
 }

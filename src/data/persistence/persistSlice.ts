@@ -23,7 +23,8 @@ export function persistSlice<State extends object>(
       serialize: false,
       storage: {
         getItem: (key: string) => storage.getItem(key),
-        setItem: (key: string, state: object) => writer.writeValue(key, JSON.stringify(state)),
+        // A copy, because redux-persist goes on changing this object field by field.
+        setItem: async (key: string, state: object) => writer.queueValue(key, { ...state }),
         removeItem: (key: string) => storage.removeItem(key),
       },
       async getStoredState() {
