@@ -5,6 +5,7 @@ import { SPACING } from "../theme/tokens";
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  inert: { pointerEvents: "none" },
   center: { alignItems: "center", justifyContent: "center" },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   wrappingRow: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: SPACING.sm },

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Favorite, FavoriteContent } from "../core/favorites/favorite";
-import { getNameKey } from "../core/text";
+import { groupFavorites } from "../core/favorites/groupFavorites";
 import { dataImported } from "./dataImported";
 import type { StoredData } from "./schemas";
 import type { AppThunk } from "./store";
@@ -30,9 +30,9 @@ export const favoritesSlice = createSlice({
     favoriteMoved(state, action: PayloadAction<{ id: string; offset: 1 | -1 }>) {
       const favorite = state.favorites.find(({ id }) => id === action.payload.id);
       if (!favorite) return;
-      const group = state.favorites
-        .filter(({ tag }) => getNameKey(tag ?? "") === getNameKey(favorite.tag ?? ""))
-        .sort((a, b) => a.sortIndex - b.sortIndex);
+      const group = groupFavorites(state.favorites).find(({ favorites }) =>
+        favorites.includes(favorite),
+      )!.favorites;
       const neighbor = group[group.indexOf(favorite) + action.payload.offset];
       if (!neighbor) return;
       [favorite.sortIndex, neighbor.sortIndex] = [neighbor.sortIndex, favorite.sortIndex];

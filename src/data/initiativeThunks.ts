@@ -14,7 +14,11 @@ import {
   partySaved,
   removalUndone,
 } from "./initiativeSlice";
-import { selectEncounterCombatants, selectUnrolledGroups } from "./selectors";
+import {
+  selectEncounterCombatants,
+  selectEncounterPlayers,
+  selectUnrolledGroups,
+} from "./selectors";
 import type { AppThunk } from "./store";
 import { toastShown } from "./toastSlice";
 
@@ -94,9 +98,10 @@ function copyPlayer(player: Combatant, id: string, tieBreak: number): Combatant 
 export function saveParty(name: string): AppThunk {
   return (dispatch, getState, { createId, getCurrentDate }) => {
     const partyId = findPartyByName(getState().initiative.parties, name)?.id ?? createId();
-    const members = selectEncounterCombatants(getState())
-      .filter(({ kind }) => kind === "player")
-      .map((player) => ({ ...copyPlayer(player, createId(), player.tieBreak), partyId }));
+    const members = selectEncounterPlayers(getState()).map((player) => ({
+      ...copyPlayer(player, createId(), player.tieBreak),
+      partyId,
+    }));
     const party = { id: partyId, name, createdAt: getCurrentDate().toISOString() };
     dispatch(partySaved({ party, members }));
   };
@@ -105,9 +110,7 @@ export function saveParty(name: string): AppThunk {
 /** Adds the party's missing players. Returns their count, or "full" if they do not fit. */
 export function loadParty(partyId: string): AppThunk<number | "full"> {
   return (dispatch, getState, { createId, randomSource }) => {
-    const presentNameKeys = selectEncounterCombatants(getState())
-      .filter(({ kind }) => kind === "player")
-      .map(({ name }) => getNameKey(name));
+    const presentNameKeys = selectEncounterPlayers(getState()).map(({ name }) => getNameKey(name));
     const missingPlayers = getState()
       .initiative.combatants.filter((member) => member.partyId === partyId)
       .filter(({ name }) => !presentNameKeys.includes(getNameKey(name)))

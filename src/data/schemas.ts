@@ -31,6 +31,9 @@ import { THEME_MODES } from "../theme/themes";
 /** The version of the stored slices and of the backup file; see docs/data-formats.md. */
 export const FORMAT_VERSION = 1;
 
+/** Accepts a newer version too, which callers report apart from damage. */
+export const formatVersionSchema = v.pipe(v.number(), v.integer(), v.minValue(1));
+
 export const MAX_HISTORY_LENGTH = 500;
 
 /** Above the notation limit, so that an overlong paste is refused rather than silently cut. */

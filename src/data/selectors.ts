@@ -37,6 +37,10 @@ export const selectEncounterCombatants = createSelector(
   (combatants) => combatants.filter(isInEncounter),
 );
 
+export const selectEncounterPlayers = createSelector([selectEncounterCombatants], (combatants) =>
+  combatants.filter(({ kind }) => kind === "player"),
+);
+
 export const selectUnrolledGroups = createSelector([selectEncounterCombatants], (combatants) =>
   getRollGroups(combatants.filter(({ initiative }) => initiative === null)),
 );

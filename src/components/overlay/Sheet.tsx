@@ -111,7 +111,7 @@ export function Sheet({
           keyboardShouldPersistTaps="handled"
           onAccessibilityEscape={dismissSheet}
         >
-          <View style={[layoutStyles.stack, contentPadding, isClosing && styles.inert]}>
+          <View style={[layoutStyles.stack, contentPadding, isClosing && layoutStyles.inert]}>
             {hasHeader && (
               <View style={layoutStyles.row}>
                 <View style={layoutStyles.fill}>
@@ -155,5 +155,4 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.pill,
     backgroundColor: colors.track,
   },
-  inert: { pointerEvents: "none" },
 }));

@@ -44,7 +44,10 @@ export function ToastHost(): ReactElement | null {
         { bottom: insets.bottom + (isWrist ? TOUCH_TARGET_SIZE : BOTTOM_OFFSET) },
       ]}
     >
-      <View testID="toast" style={[layoutStyles.row, styles.toast, !undoAction && styles.inert]}>
+      <View
+        testID="toast"
+        style={[layoutStyles.row, styles.toast, !undoAction && layoutStyles.inert]}
+      >
         <Icon
           name={isError ? "alert-circle" : "checkmark-circle"}
           size={20}
@@ -90,6 +93,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.control,
     boxShadow: `0 6px 20px ${colors.shadow}59`,
   },
-  inert: { pointerEvents: "none" },
   undoButton: { minWidth: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
 }));

@@ -1,12 +1,12 @@
 import * as v from "valibot";
 
 import type { Services } from "../../services/services";
-import { FORMAT_VERSION, SLICE_SCHEMAS, type SliceKey } from "../schemas";
+import { FORMAT_VERSION, formatVersionSchema, SLICE_SCHEMAS, type SliceKey } from "../schemas";
 
 export const STORAGE_KEY_PREFIX = "nibble:";
 
 const envelopeSchema = v.object({
-  _persist: v.object({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) }),
+  _persist: v.object({ version: formatVersionSchema }),
 });
 
 export class NewerVersionError extends Error {}

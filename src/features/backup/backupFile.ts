@@ -2,6 +2,7 @@ import * as v from "valibot";
 
 import {
   FORMAT_VERSION,
+  formatVersionSchema,
   SLICE_NAMES,
   SLICE_SCHEMAS,
   type SliceKey,
@@ -15,7 +16,7 @@ export const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 
 const headerSchema = v.object({
   format: v.literal(FORMAT_NAME),
-  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  version: formatVersionSchema,
 });
 
 const storedDataSchema = v.object(SLICE_SCHEMAS);

@@ -86,10 +86,10 @@ export function BigRollView({
           <IconButton icon="close" label="Close" onPress={onClose} />
         </View>
         <View
-          style={[layoutStyles.fill, styles.inert, !isWrist && styles.stage]}
+          style={[layoutStyles.fill, layoutStyles.inert, !isWrist && styles.stage]}
           onLayout={({ nativeEvent: { layout } }) => setStageArea(layout)}
         />
-        <View style={styles.inert}>
+        <View style={layoutStyles.inert}>
           <BigTotal
             key={roll.id}
             result={result}
@@ -116,7 +116,6 @@ export function BigRollView({
 
 const styles = StyleSheet.create({
   passThrough: { pointerEvents: "box-none" },
-  inert: { pointerEvents: "none" },
   title: { rowGap: 0, pointerEvents: "none" },
   stage: { marginTop: SPACING.md },
 });

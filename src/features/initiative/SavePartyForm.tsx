@@ -9,7 +9,7 @@ import { TextField } from "../../components/TextField";
 import { MAX_PARTIES, partySchema } from "../../core/initiative/combatant";
 import { formatCount } from "../../core/text";
 import { findPartyByName, saveParty } from "../../data/initiativeThunks";
-import { selectEncounterCombatants } from "../../data/selectors";
+import { selectEncounterPlayers } from "../../data/selectors";
 import { useAppDispatch, useAppSelector } from "../../data/storeHooks";
 import { toastShown } from "../../data/toastSlice";
 
@@ -18,9 +18,7 @@ export function SavePartyForm(): ReactElement {
   const closeSheet = useCloseSheet();
   const requestConfirmation = useConfirmation();
   const parties = useAppSelector((state) => state.initiative.parties);
-  const playerCount = useAppSelector(selectEncounterCombatants).filter(
-    ({ kind }) => kind === "player",
-  ).length;
+  const playerCount = useAppSelector(selectEncounterPlayers).length;
   const [text, setText] = useState("");
   const [error, setError] = useState<string>();
 
