@@ -16,8 +16,10 @@ import { Touchable } from "../Touchable";
 const TOAST_DURATION_MS = 3500;
 const UNDO_TOAST_DURATION_MS = 8000;
 
-/** Clears the tab bar and a screen's footer buttons. */
-const BOTTOM_OFFSET = 148;
+/** Clears the tab bar, and stays below the roll button's total on a short screen. */
+const BOTTOM_OFFSET = 80;
+/** A toast with Undo takes touches, so it also clears a screen's footer buttons. */
+const UNDO_BOTTOM_OFFSET = 148;
 
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
@@ -37,12 +39,10 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   const { message, isError, undoAction } = toast;
+  const phoneOffset = undoAction ? UNDO_BOTTOM_OFFSET : BOTTOM_OFFSET;
   return (
     <View
-      style={[
-        styles.host,
-        { bottom: insets.bottom + (isWrist ? TOUCH_TARGET_SIZE : BOTTOM_OFFSET) },
-      ]}
+      style={[styles.host, { bottom: insets.bottom + (isWrist ? TOUCH_TARGET_SIZE : phoneOffset) }]}
     >
       <View
         testID="toast"
